@@ -1,0 +1,83 @@
+import { distanceKm, type Point } from '../rules/geo';
+import { CATEGORIES, SECTION_CATEGORIES, sectionOf, type Category } from '../rules/sections';
+import { foldText } from '../rules/text';
+import type { Business, BusinessFilter, BusinessQuery, NearbyGroup } from '../schemas/business';
+import type { Page } from '../schemas/query';
+import { businessMatcher } from './businessFilter';
+import { compareKeys, decodeCursor, toPage, type Keyed, type SortKey } from './paging';
+import { PointIndex } from './PointIndex';
+import { RecordIndex } from './RecordIndex';
+import { SortedList } from './SortedList';
+
+export const NEARBY_KM = 2;
+const NEARBY_PER_CATEGORY = 20;
+
+const ratingKey = ({ ratingAvg, ratingCount, name, id }: Business): SortKey => [
+  -ratingAvg,
+  -ratingCount,
+  foldText(name),
+  id,
+];
+
+/** The approved businesses. The server and the phone answer every catalogue question with this. */
+export class BusinessIndex extends RecordIndex<Business> {
+  private readonly byRating = new Map<string, SortedList<Business>>();
+  private readonly pointIndexes = new Map<Category, PointIndex<Business>>(
+    CATEGORIES.map((category) => [category, new PointIndex()]),
+  );
+
+  constructor(businesses: readonly Business[] = []) {
+    super();
+    this.watch((previous, current) => {
+      if (previous) for (const holder of this.holdersOf(previous)) holder.remove(previous);
+      if (current) for (const holder of this.holdersOf(current)) holder.add(current);
+    });
+    for (const business of businesses) this.set(business);
+  }
+
+  page(query: BusinessQuery, now: number): Page<Business> {
+    return toPage(this.take(query, now, query.limit + 1, decodeCursor(query.cursor)), query);
+  }
+
+  /** The matches in order, for callers that hold the catalogue and need no pages. */
+  select(filter: BusinessFilter, now: number, limit = Infinity): Business[] {
+    return this.take(filter, now, limit).map((entry) => entry.item);
+  }
+
+  nearby(point: Point): NearbyGroup[] {
+    return CATEGORIES.flatMap((category) => {
+      const { count, nearest } = this.pointsOf(category).within(point, NEARBY_KM, NEARBY_PER_CATEGORY);
+      return count ? [{ category, count, items: nearest }] : [];
+    });
+  }
+
+  private take(filter: BusinessFilter, now: number, limit: number, after?: SortKey): Keyed<Business>[] {
+    const matches = businessMatcher(filter, now);
+    const { sort, lat, lng, category, section } = filter;
+    if (sort !== 'distance' || lat === undefined || lng === undefined) {
+      return this.ratingOrder(category ?? section ?? 'all').take(matches, limit, after);
+    }
+    const origin = { lat, lng };
+    const keyOf = (business: Business): SortKey => [distanceKm(origin, business), business.id];
+    const accepts = after
+      ? (business: Business): boolean => matches(business) && compareKeys(keyOf(business), after) > 0
+      : matches;
+    const categories = category ? [category] : section ? SECTION_CATEGORIES[section] : CATEGORIES;
+    const pointIndexes = categories.map((name) => this.pointsOf(name));
+    return PointIndex.nearest(pointIndexes, origin, limit, accepts).map((item) => ({ item, key: keyOf(item) }));
+  }
+
+  private holdersOf({ category }: Business): (SortedList<Business> | PointIndex<Business>)[] {
+    return [this.pointsOf(category), ...[category, sectionOf(category), 'all'].map((group) => this.ratingOrder(group))];
+  }
+
+  private ratingOrder(group: string): SortedList<Business> {
+    const order = this.byRating.get(group) ?? new SortedList(ratingKey);
+    this.byRating.set(group, order);
+    return order;
+  }
+
+  private pointsOf(category: Category): PointIndex<Business> {
+    return this.pointIndexes.get(category) as PointIndex<Business>;
+  }
+}

@@ -1,0 +1,59 @@
+import * as z from 'zod';
+import { idSchema, instantSchema, languageSchema, pointSchema } from './common';
+import { emailField, requiredTextField } from './fields';
+
+export const AUDIENCES = ['boater', 'tourist', 'river_user'] as const;
+export const audienceSchema = z.enum(AUDIENCES);
+export type Audience = z.infer<typeof audienceSchema>;
+
+export const roleSchema = z.enum(['boater', 'business', 'moderator']);
+export type Role = z.infer<typeof roleSchema>;
+const chosenRoleSchema = roleSchema.exclude(['moderator']);
+
+export const dockSchema = pointSchema.extend({ name: requiredTextField(80) });
+export type Dock = z.infer<typeof dockSchema>;
+
+/** The account as its own user sees it. Others only ever see a display name. */
+export const userSchema = z.object({
+  id: idSchema,
+  email: z.string(),
+  displayName: z.string(),
+  role: roleSchema,
+  language: languageSchema,
+  audience: audienceSchema.nullable(),
+  dock: dockSchema.nullable(),
+  createdAt: instantSchema,
+  deletionRequestedAt: instantSchema.nullable(),
+});
+export type User = z.infer<typeof userSchema>;
+
+export const passwordField = z.string().min(8, 'password_too_short').max(200);
+const displayNameField = requiredTextField(60);
+
+export const signInSchema = z.object({ email: emailField, password: z.string().min(1, 'required').max(200) });
+export type SignInInput = z.output<typeof signInSchema>;
+
+export const signUpSchema = z.object({
+  email: emailField,
+  password: passwordField,
+  displayName: displayNameField,
+  role: chosenRoleSchema.default('boater'),
+  language: languageSchema.default('es'),
+  audience: audienceSchema.nullable().default(null),
+  dock: dockSchema.nullable().default(null),
+});
+export type SignUpInput = z.output<typeof signUpSchema>;
+
+export const userChangesSchema = z
+  .object({
+    displayName: displayNameField,
+    role: chosenRoleSchema,
+    language: languageSchema,
+    audience: audienceSchema.nullable(),
+    dock: dockSchema.nullable(),
+  })
+  .partial();
+export type UserChanges = z.output<typeof userChangesSchema>;
+
+export const signedInSchema = z.object({ token: z.string(), user: userSchema });
+export type SignedIn = z.infer<typeof signedInSchema>;

@@ -1,0 +1,37 @@
+import * as z from 'zod';
+import { idSchema, instantSchema } from './common';
+import { optionalField, textField } from './fields';
+
+export const MAX_COMMENT_LENGTH = 500;
+
+const visibilitySchema = z.enum(['visible', 'hidden']);
+
+export const replySchema = z.object({
+  comment: z.string(),
+  status: visibilitySchema,
+  createdAt: instantSchema,
+  updatedAt: instantSchema,
+});
+export type Reply = z.infer<typeof replySchema>;
+
+export const reviewSchema = z.object({
+  id: idSchema,
+  businessId: idSchema,
+  authorId: idSchema,
+  authorName: z.string(),
+  stars: z.number(),
+  comment: z.string().nullable(),
+  status: visibilitySchema,
+  /** The business owner's answer. */
+  reply: replySchema.nullable(),
+  createdAt: instantSchema,
+  /** Moves only when the author edits, so a later value means "edited". */
+  updatedAt: instantSchema,
+});
+export type Review = z.infer<typeof reviewSchema>;
+
+export const reviewInputSchema = z.object({
+  stars: z.number().int().min(1).max(5),
+  comment: optionalField(textField(MAX_COMMENT_LENGTH)),
+});
+export type ReviewInput = z.output<typeof reviewInputSchema>;
