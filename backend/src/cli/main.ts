@@ -1,0 +1,20 @@
+import { Command } from 'commander';
+import { config as readDotenv } from 'dotenv';
+import { version } from '../../../package.json';
+import { OperatorError } from '../config/OperatorError';
+import { moderatorCommand } from './moderator.command';
+import { serveCommand } from './serve.command';
+
+readDotenv({ quiet: true });
+
+const program = new Command('delta-nautico')
+  .description('Runs and looks after a Delta Náutico server.')
+  .version(version);
+for (const command of [serveCommand, moderatorCommand]) program.addCommand(command);
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  console.error(error instanceof OperatorError ? error.message : error);
+  process.exitCode = 1;
+}

@@ -1,0 +1,5 @@
+import type { Job } from './schedule';
+import { sweepFilesJob } from './sweepFiles.job';
+import { viewsJob } from './views.job';
+
+export const jobs: Job[] = [viewsJob, sweepFilesJob];

@@ -1,0 +1,12 @@
+import { defineModel } from './defineModel';
+
+/** The one record that describes the database itself. */
+export interface MetaRecord {
+  _id: 'database';
+  formatVersion: number;
+  /** Changes on a restore, so that phones drop a catalogue from another history. */
+  catalogEpoch: string;
+  catalogCounter: number;
+}
+
+export const MetaModel = defineModel<MetaRecord>('meta');

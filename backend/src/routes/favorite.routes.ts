@@ -1,0 +1,4 @@
+import type { favoriteRoutes } from '@delta/shared/routes/favorite.routes';
+import type { Handlers } from './handlers';
+
+export const favoriteHandlers: Handlers<typeof favoriteRoutes> = {};
