@@ -1,0 +1,35 @@
+import { cpSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+import { promisify } from 'node:util';
+import { brotliCompress, constants, gzip } from 'node:zlib';
+import { EXPO_ENV, filesUnder, root, run, whenStale } from './steps.js';
+
+const appFiles = 'src public assets index.ts App.tsx app.config.ts babel.config.js metro.config.js tailwind.config.ts';
+const inputs = [
+  ...['package-lock.json', 'shared/src', 'shared/data', 'scripts/buildWeb.js'],
+  ...appFiles.split(' ').map((name) => `mobile/${name}`),
+];
+const webDir = path.join(root, 'dist/web');
+
+export function buildWeb() {
+  return whenStale({ label: 'Building the web app (about a minute)', stamp: 'dist/web.built', inputs }, async () => {
+    await run('expo export --platform web --output-dir dist/web', { cwd: 'mobile', env: EXPO_ENV });
+    rmSync(webDir, { recursive: true, force: true });
+    cpSync(path.join(root, 'mobile/dist/web'), webDir, { recursive: true });
+    await Promise.all(
+      filesUnder(webDir)
+        .filter((file) => /\.(js|css|ttf|svg)$/.test(file))
+        .map(precompress),
+    );
+  });
+}
+
+/** Browsers ask for Brotli only over HTTPS and on localhost, so there is a gzip copy too. */
+async function precompress(file) {
+  const bytes = readFileSync(file);
+  writeFileSync(
+    `${file}.br`,
+    await promisify(brotliCompress)(bytes, { params: { [constants.BROTLI_PARAM_QUALITY]: 6 } }),
+  );
+  writeFileSync(`${file}.gz`, await promisify(gzip)(bytes));
+}
