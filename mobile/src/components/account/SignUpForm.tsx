@@ -1,0 +1,40 @@
+import { signUpSchema } from '@delta/shared/schemas/account';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useForm } from '../../hooks/useForm';
+import { useFormat } from '../../hooks/useFormat';
+import { signUp } from '../../services/account.service';
+import { CheckboxField } from '../form/ChoiceField';
+import { Form, SubmitButton } from '../form/Form';
+import { TextField } from '../form/TextField';
+
+export function SignUpForm(): ReactElement {
+  const { t } = useTranslation();
+  const { language } = useFormat();
+  const form = useForm({
+    schema: signUpSchema,
+    initialValues: { displayName: '', email: '', password: '', hasBusiness: false },
+    toInput: (values) => ({ ...values, role: values.hasBusiness ? 'business' : 'boater', language }),
+    onSubmit: (input, { idempotencyKey }) => signUp(input, idempotencyKey),
+  });
+  return (
+    <Form form={form}>
+      <TextField
+        name="displayName"
+        label={t('account.displayName')}
+        hint={t('account.displayNameHint')}
+        autoComplete="name"
+      />
+      <TextField name="email" kind="email" label={t('account.email')} autoComplete="email" />
+      <TextField
+        name="password"
+        kind="password"
+        label={t('account.password')}
+        hint={t('account.passwordHint')}
+        autoComplete="new-password"
+      />
+      <CheckboxField name="hasBusiness" label={t('account.hasBusiness')} />
+      <SubmitButton form={form} label={t('account.signUp')} />
+    </Form>
+  );
+}

@@ -1,0 +1,87 @@
+import { parseAmount, parseMeasure } from '@delta/shared/rules/numbers';
+import { dialNumber, displayPhone, whatsAppNumber } from '@delta/shared/rules/phones';
+import type { Currency } from '@delta/shared/schemas/common';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextInput, type TextInputProps } from 'react-native';
+import { useFormat } from '../../hooks/useFormat';
+import type { Format } from '../../i18n/format';
+import { classes } from '../../theme/classes';
+import { useTheme } from '../../theme/useTheme';
+import { FieldFrame, INPUT_CLASSES, useFormField, type FrameProps } from './FieldFrame';
+
+interface Kind {
+  input: TextInputProps;
+  /** What the typed text was understood as. */
+  reading?(typed: string, format: Format, currency?: Currency): string | null | false;
+}
+
+const KINDS = {
+  text: { input: {} },
+  email: { input: { inputMode: 'email', autoCapitalize: 'none', autoCorrect: false } },
+  password: { input: { secureTextEntry: true, autoCapitalize: 'none', autoCorrect: false } },
+  phone: { input: { inputMode: 'tel' }, reading: (typed) => dialNumber(typed) !== null && displayPhone(typed) },
+  whatsApp: {
+    input: { inputMode: 'tel' },
+    reading: (typed) => whatsAppNumber(typed) !== null && `wa.me/${whatsAppNumber(typed)}`,
+  },
+  /** Money and counts. */
+  amount: {
+    input: { inputMode: 'decimal' },
+    reading(typed, format, currency) {
+      const amount = parseAmount(typed);
+      return amount !== null && (currency ? format.money(amount, currency) : format.number(amount));
+    },
+  },
+  measure: {
+    input: { inputMode: 'decimal' },
+    reading(typed, format) {
+      const measure = parseMeasure(typed);
+      return measure !== null && format.number(measure);
+    },
+  },
+  /** A year or another whole number that needs no reading back. */
+  digits: { input: { inputMode: 'numeric' } },
+} satisfies Record<string, Kind>;
+
+type Props = FrameProps & Omit<TextInputProps, 'onChange'> & { kind?: keyof typeof KINDS; currency?: Currency };
+
+/** A labelled input with the right keypad, which says how it read a number or a phone. */
+export function TextBox({ label, hint, error, className, kind = 'text', currency, ...input }: Props): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { colors } = useTheme();
+  const { input: keypad, reading }: Kind = KINDS[kind];
+  const understood = input.value && reading?.(input.value, format, currency);
+  return (
+    <FieldFrame
+      {...{ label, error, className }}
+      hint={understood ? t('common.understood', { value: understood }) : hint}
+    >
+      <TextInput
+        aria-label={label}
+        aria-invalid={Boolean(error)}
+        placeholderTextColor={colors.muted}
+        textAlignVertical={input.multiline ? 'top' : 'center'}
+        className={classes(INPUT_CLASSES, 'w-full', input.multiline && 'min-h-28', error && 'border-2 border-danger')}
+        {...keypad}
+        {...input}
+      />
+    </FieldFrame>
+  );
+}
+
+export function TextField({ name, onChangeText, ...props }: Props & { name: string }): ReactElement {
+  const { value, onChange, onBlur, error } = useFormField<string>(name);
+  const change = (text: string): void => {
+    onChange(text);
+    onChangeText?.(text);
+  };
+  return <TextBox {...props} value={value} onChangeText={change} onBlur={onBlur} error={error} />;
+}
+
+/** A stored number as a field's text. It has no thousands separator, so it reads back as it was. */
+export function typedNumber(value: number | null | undefined, format: Format): string {
+  const text = value === null || value === undefined ? '' : String(value);
+  return format.language === 'es' ? text.replace('.', ',') : text;
+}

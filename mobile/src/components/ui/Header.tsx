@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useGoBack } from '../../hooks/useGoBack';
+import { IconButton } from './Button';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface Props {
+  title: string;
+  subtitle?: string;
+  hasBack: boolean;
+}
+
+export function Header({ title, subtitle, hasBack, children }: PropsWithChildren<Props>): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const goBack = useGoBack();
+  const { top } = useSafeAreaInsets();
+  return (
+    <View className="z-10 gap-3 rounded-b-header bg-header px-4 pb-4" style={{ paddingTop: top + 16 }}>
+      <View className="flex-row items-center gap-3">
+        {hasBack && <IconButton tone="glass" icon={ArrowLeft} label={t('common.back')} onPress={goBack} />}
+        <View className="flex-1">
+          <Text
+            variant="title"
+            role="heading"
+            aria-level={1}
+            numberOfLines={3}
+            maxFontSizeMultiplier={1.4}
+            className="text-on-header"
+          >
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text variant="caption" maxFontSizeMultiplier={1.4} className="text-on-header-muted">
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        <Touchable
+          aria-label={t('common.emergency')}
+          onPress={() => navigation.navigate('Emergency')}
+          className="min-h-12 flex-row items-center gap-1.5 rounded-control border-2 border-white bg-emergency px-2.5"
+        >
+          <Icon icon={LifeBuoy} color="on-header" size={18} />
+          <Text variant="label" maxFontSizeMultiplier={1.4} className="text-on-header">
+            {t('common.sos')}
+          </Text>
+        </Touchable>
+      </View>
+      {children}
+    </View>
+  );
+}

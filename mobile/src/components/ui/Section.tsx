@@ -1,0 +1,30 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { View } from 'react-native';
+import type { Accent } from '../../theme/tokens';
+import { useTheme } from '../../theme/useTheme';
+import { Button } from './Button';
+import { Text } from './Text';
+
+interface Props {
+  title: string;
+  accent?: Accent;
+  action?: { label: string; onPress(): void };
+}
+
+export function Section({ title, accent = 'blue', action, children }: PropsWithChildren<Props>): ReactElement {
+  const backgroundColor = useTheme().accent(accent);
+  return (
+    <View className="gap-3">
+      <View className="flex-row flex-wrap items-center justify-between gap-2">
+        <View className="min-w-32 flex-1 gap-1">
+          <Text variant="heading" role="heading" aria-level={2}>
+            {title}
+          </Text>
+          <View className="h-1 w-8 rounded-full" style={{ backgroundColor }} />
+        </View>
+        {action && <Button compact tone="tinted" spokenLabel={`${action.label}: ${title}`} {...action} />}
+      </View>
+      {children}
+    </View>
+  );
+}

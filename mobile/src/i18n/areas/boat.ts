@@ -1,0 +1,5 @@
+const es = { boat: {}, errors: {} };
+
+const en: typeof es = { boat: {}, errors: {} };
+
+export const boat = { es, en };

@@ -1,0 +1,5 @@
+const es = { photos: {}, errors: {} };
+
+const en: typeof es = { photos: {}, errors: {} };
+
+export const photos = { es, en };

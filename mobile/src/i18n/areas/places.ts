@@ -1,0 +1,5 @@
+const es = { places: {}, errors: {} };
+
+const en: typeof es = { places: {}, errors: {} };
+
+export const places = { es, en };

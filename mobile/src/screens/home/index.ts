@@ -1,0 +1,8 @@
+import type { ScreenTable } from '../../navigation/screenTable';
+
+export type HomeParams = {
+  Home: undefined;
+  Search: { q?: string } | undefined;
+};
+
+export const homeScreens: ScreenTable<HomeParams> = {};

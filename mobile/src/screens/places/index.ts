@@ -1,0 +1,7 @@
+import type { ScreenTable } from '../../navigation/screenTable';
+
+export type PlacesParams = {
+  Places: { category?: string; openNow?: 'true'; river?: string } | undefined;
+};
+
+export const placesScreens: ScreenTable<PlacesParams> = {};

@@ -1,0 +1,54 @@
+import type { SyncedKind } from '@delta/shared/rules/sync';
+import { create } from 'zustand';
+import { serverNow } from '../store/connection.store';
+import { accountKey, rows } from '../store/rows';
+import { watchAccount } from '../store/session.store';
+import { SyncedRecords, type Contents, type SyncedState } from '../store/SyncedRecords';
+import { coalesce } from './coalesce';
+import { newId } from './ids';
+import { RequestError } from './RequestError';
+import { syncTransport } from './syncTransport';
+
+const NO_RECORDS = { trips: {}, boats: {} };
+
+let records: SyncedRecords | undefined;
+
+/** The signed-in account's trips and boats. */
+export const useSyncedState = create<SyncedState>(() => ({ ...NO_RECORDS, loaded: false }));
+
+watchAccount((userId) => {
+  records?.close();
+  records = undefined;
+  useSyncedState.setState({ ...NO_RECORDS, loaded: !userId });
+  if (!userId) return;
+  const own = new SyncedRecords({
+    rows,
+    prefix: accountKey(userId),
+    transport: syncTransport(userId),
+    now: serverNow,
+    newId,
+  });
+  own.state.subscribe((state) => own === records && useSyncedState.setState(state));
+  records = own;
+});
+
+/** Never rejects: what could not be sent keeps waiting. */
+export const syncRecords = coalesce(async () => records?.sync().catch(() => {}));
+
+/** Resolves once the edit is on the device; it reaches the server when it can. A null content deletes. */
+export async function writeRecord<Kind extends SyncedKind>(
+  kind: Kind,
+  id: string,
+  content: Contents[Kind] | null,
+): Promise<void> {
+  if (!records) throw new RequestError('sign_in_required', 401);
+  try {
+    await records.write(kind, id, content);
+  } catch {
+    throw new RequestError('storage_full');
+  } finally {
+    void syncRecords();
+  }
+}
+
+export const waitingEditCount = (): number => records?.waitingCount() ?? 0;

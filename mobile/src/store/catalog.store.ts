@@ -1,0 +1,42 @@
+import { BusinessIndex } from '@delta/shared/catalog/BusinessIndex';
+import { businessSchema, type CatalogUpdate } from '@delta/shared/schemas/business';
+import * as z from 'zod';
+import { create } from 'zustand';
+import { bulkRows, deviceKey } from './rows';
+
+/** The phone's copy of every approved business. The index changes in place; each change makes a new `Catalog`. */
+export interface Catalog {
+  businesses: BusinessIndex;
+  /** Null until a catalogue has been downloaded once. */
+  version: string | null;
+  loaded: boolean;
+}
+
+const KEY = deviceKey('catalog');
+const storedSchema = z.object({ version: z.string(), businesses: z.array(businessSchema) });
+
+export const useCatalog = create<Catalog>(() => ({ businesses: new BusinessIndex(), version: null, loaded: false }));
+
+export const catalogLoaded: Promise<void> = bulkRows.read(KEY, storedSchema).then((stored) => {
+  useCatalog.setState({
+    businesses: new BusinessIndex(stored?.businesses),
+    version: stored?.version ?? null,
+    loaded: true,
+  });
+});
+
+export async function applyCatalogUpdate({
+  version,
+  full,
+  businesses: changed,
+  removed,
+}: CatalogUpdate): Promise<void> {
+  const current = useCatalog.getState();
+  if (!full && version === current.version && !changed.length && !removed.length) return;
+  const businesses = full ? new BusinessIndex() : current.businesses;
+  for (const business of changed) businesses.set(business);
+  for (const id of removed) businesses.delete(id);
+  useCatalog.setState({ businesses, version });
+  // With storage full, the earlier copy stays with its own version and is brought up to date at the next start.
+  await bulkRows.write(KEY, { version, businesses: businesses.all() }).catch(() => {});
+}

@@ -1,0 +1,16 @@
+import { serverConfigSchema } from '@delta/shared/routes/system.routes';
+import { storedValue } from './storedValue';
+
+export const serverConfig = storedValue({
+  name: 'server-config',
+  scope: 'device',
+  schema: serverConfigSchema,
+  initial: {
+    mapTileUrl: null,
+    mapAttribution: null,
+    contactEmail: null,
+    publicUrl: null,
+    sendsMail: false,
+    demo: false,
+  },
+});

@@ -1,0 +1,23 @@
+import nativewindPreset from 'nativewind/preset';
+import type { Config } from 'tailwindcss';
+import { PALETTES } from './src/theme/tokens';
+
+const SPACING_STEPS = [
+  0, 0.5, 1, 1.5, 2, 2.5, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12, 14, 16, 20, 24, 28, 32, 40, 48, 56, 64, 72, 80,
+];
+
+export default {
+  content: ['./App.tsx', './src/**/*.{ts,tsx}'],
+  presets: [nativewindPreset],
+  // The theme provider swaps the colour variables, so no class depends on the scheme.
+  darkMode: 'class',
+  theme: {
+    // In pixels, so that large text on the web grows the words and not the gaps.
+    spacing: Object.fromEntries(SPACING_STEPS.map((step) => [step, `${step * 4}px`])),
+    extend: {
+      colors: Object.fromEntries(Object.keys(PALETTES.light).map((token) => [token, `var(--${token})`])),
+      borderRadius: { control: '14px', panel: '20px', header: '24px' },
+      fontFamily: { regular: ['Ubuntu-Regular', 'sans-serif'], strong: ['Ubuntu-Bold', 'sans-serif'] },
+    },
+  },
+} satisfies Config;
