@@ -10,6 +10,8 @@ export interface Catalog {
   /** Null until a catalogue has been downloaded once. */
   version: string | null;
   loaded: boolean;
+  /** True while the device has no room for it, so that it lasts only until the app closes. */
+  unsaved?: boolean;
 }
 
 const KEY = deviceKey('catalog');
@@ -32,11 +34,15 @@ export async function applyCatalogUpdate({
   removed,
 }: CatalogUpdate): Promise<void> {
   const current = useCatalog.getState();
-  if (!full && version === current.version && !changed.length && !removed.length) return;
+  if (!full && version === current.version && !changed.length && !removed.length && !current.unsaved) return;
   const businesses = full ? new BusinessIndex() : current.businesses;
   for (const business of changed) businesses.set(business);
   for (const id of removed) businesses.delete(id);
   useCatalog.setState({ businesses, version });
   // With storage full, the earlier copy stays with its own version and is brought up to date at the next start.
-  await bulkRows.write(KEY, { version, businesses: businesses.all() }).catch(() => {});
+  const unsaved = await bulkRows.write(KEY, { version, businesses: businesses.all() }).then(
+    () => false,
+    () => true,
+  );
+  if (unsaved !== (useCatalog.getState().unsaved ?? false)) useCatalog.setState({ unsaved });
 }
