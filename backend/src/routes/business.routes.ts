@@ -1,6 +1,7 @@
 import type { businessRoutes } from '@delta/shared/routes/business.routes';
 import { publicData } from '../readModel/PublicData';
 import {
+  addOwnerlessBusiness,
   businessesOf,
   deleteBusiness,
   editBusiness,
@@ -15,6 +16,7 @@ export const businessHandlers: Handlers<typeof businessRoutes> = {
   getBusiness: ({ params, user }) => getBusiness(params.id, user),
   getCatalog: ({ query }) => publicData.catalogSince(query.since),
   createBusiness: ({ user, body, requestKey }) => registerBusiness(user, body, requestKey),
+  addOwnerlessBusiness: ({ user, body, requestKey }) => addOwnerlessBusiness(user, body, requestKey),
   updateBusiness: ({ user, params, body }) => editBusiness(user, params.id, body),
   deleteBusiness: ({ user, params }) => deleteBusiness(user, params.id),
   myBusinesses: ({ user, query }) => businessesOf(user, query),

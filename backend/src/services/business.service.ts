@@ -55,6 +55,23 @@ export async function registerBusiness(
   return toManagedBusiness(record);
 }
 
+export async function addOwnerlessBusiness(
+  moderator: User,
+  input: BusinessInput,
+  requestKey?: string,
+): Promise<ManagedBusiness> {
+  const record = await createOnce(BusinessModel, requestKey, () =>
+    inTransaction(async (tx) => {
+      await claimPhotos(moderator.id, { field: 'photoUrls', urls: input.photoUrls, use: 'public' });
+      const business = { ...input, ownerId: null, status: 'approved', editedInApp: true, requestKey } as const;
+      const [created] = (await insertBusinesses(tx, [business])) as [BusinessRecord];
+      await logChange(tx, moderator, created, 'add_business');
+      return created;
+    }),
+  );
+  return toManagedBusiness(record);
+}
+
 export function editBusiness(user: User, id: string, changes: Record<string, unknown>): Promise<ManagedBusiness> {
   return inTransaction(async (tx) => {
     const current = await findEditableBusiness(tx, user, id);
@@ -64,6 +81,7 @@ export function editBusiness(user: User, id: string, changes: Record<string, unk
     });
     await claimPhotos(user.id, { field: 'photoUrls', urls: input.photoUrls, held: current.photoUrls, use: 'public' });
     if (current.status === 'approved') await logRenaming(tx, user, current, input);
+    if (current.ownerId === null) await logChange(tx, user, current, 'correct_business');
     const record = await changeBusiness(tx, id, {
       ...input,
       ...(current.status === 'rejected' && { status: 'pending', rejectionReason: null }),
@@ -91,13 +109,16 @@ export async function findEditableBusiness(tx: Transaction, user: User, id: stri
 
 async function logRenaming(tx: Transaction, user: User, current: BusinessRecord, input: BusinessInput): Promise<void> {
   for (const field of LOGGED_FIELDS.filter((name) => input[name] !== current[name])) {
-    const details = { from: current[field], to: input[field] };
-    await logAction(tx, {
-      actorId: user.id,
-      action: `change_${field}`,
-      targetType: 'business',
-      targetId: current._id,
-      details,
-    });
+    await logChange(tx, user, current, `change_${field}`, { from: current[field], to: input[field] });
   }
+}
+
+function logChange(
+  tx: Transaction,
+  user: User,
+  business: BusinessRecord,
+  action: string,
+  details: Record<string, string> = {},
+): Promise<void> {
+  return logAction(tx, { actorId: user.id, action, targetType: 'business', targetId: business._id, details });
 }

@@ -7,6 +7,7 @@ import {
   catalogUpdateSchema,
   managedBusinessSchema,
   nearbySchema,
+  ownerlessBusinessInputSchema,
   pointQuerySchema,
 } from '../schemas/business';
 import { idParams, noContent } from '../schemas/common';
@@ -53,6 +54,15 @@ export const businessRoutes = {
     access: 'user',
     summary: 'Registers a business, which waits for approval, and gives a boater the business role.',
     body: businessInputSchema,
+    creates: true,
+    response: managedBusinessSchema,
+  },
+  addOwnerlessBusiness: {
+    method: 'POST',
+    path: '/businesses/ownerless',
+    access: 'moderator',
+    summary: 'Adds an approved business that has no owner. It may lack contacts.',
+    body: ownerlessBusinessInputSchema,
     creates: true,
     response: managedBusinessSchema,
   },

@@ -2,6 +2,8 @@ import * as z from 'zod';
 import { currencySchema, idSchema, photoUrlSchema } from './common';
 import { countField, optionalField, priceField, requiredTextField } from './fields';
 
+export const MAX_FLEET_SIZE = 50;
+
 export const fleetItemSchema = z.object({
   id: idSchema,
   businessId: idSchema,

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { idSchema, instantSchema } from './common';
-import { optionalField, textField } from './fields';
+import { optionalField, requiredTextField, textField } from './fields';
+import { pageQueryFields } from './query';
 
 export const MAX_COMMENT_LENGTH = 500;
 
@@ -35,3 +36,16 @@ export const reviewInputSchema = z.object({
   comment: optionalField(textField(MAX_COMMENT_LENGTH)),
 });
 export type ReviewInput = z.output<typeof reviewInputSchema>;
+
+export const replyInputSchema = z.object({ comment: requiredTextField(MAX_COMMENT_LENGTH) });
+export type ReplyInput = z.output<typeof replyInputSchema>;
+
+/** A review in its author's own list. The name is null while the business is out of public view. */
+export const ownReviewSchema = reviewSchema.extend({ businessName: z.string().nullable() });
+export type OwnReview = z.infer<typeof ownReviewSchema>;
+
+export const REVIEW_SORTS = ['newest', 'best', 'worst'] as const;
+export type ReviewSort = (typeof REVIEW_SORTS)[number];
+
+export const reviewQuerySchema = z.object({ sort: z.enum(REVIEW_SORTS).default('newest'), ...pageQueryFields });
+export type ReviewQuery = z.output<typeof reviewQuerySchema>;

@@ -3,7 +3,7 @@ import type { ScreenTable } from '../../navigation/screenTable';
 export type DirectoryParams = {
   Directory: { category?: string } | undefined;
   Business: { id: string };
-  BusinessEditor: { id?: string } | undefined;
+  BusinessEditor: { id?: string; ownerless?: 'true' } | undefined;
   ReviewForm: { businessId: string };
   Rentals: undefined;
   MyBusinesses: undefined;
