@@ -33,10 +33,16 @@ export async function signUp({ password, ...profile }: SignUpInput, signUpKey?: 
 
 export async function signIn({ email, password }: SignInInput): Promise<SignedIn> {
   const record = await UserModel.findOne({ email, deletionRequestedAt: null }).lean();
-  if (!(await isPasswordRight(password, record?.passwordHash)) || !record) {
-    throw new ApiError(401, 'wrong_credentials', 'The address or the password is wrong.');
-  }
-  return { token: await startSession(record._id), user: toUser(record) };
+  if (!(await isPasswordRight(password, record?.passwordHash)) || !record) throw wrongCredentials();
+  const { _id, passwordHash } = record;
+  const token = await startSession(_id);
+  // Checking a password is slow. One that was changed meanwhile must not yield a session that outlives the change.
+  if (!(await UserModel.exists({ _id, passwordHash, deletionRequestedAt: null }))) throw wrongCredentials();
+  return { token, user: toUser(record) };
+}
+
+function wrongCredentials(): ApiError {
+  return new ApiError(401, 'wrong_credentials', 'The address or the password is wrong.');
 }
 
 export function updateAccount(user: User, { role, ...changes }: UserChanges): Promise<User> {

@@ -36,8 +36,8 @@ export async function endSession(sessionId: string): Promise<void> {
   sessionCache.forget(sessionId);
 }
 
-export async function endSessionsOf(userId: string, { except }: { except?: string } = {}): Promise<void> {
-  await SessionModel.deleteMany({ userId, _id: { $ne: except ?? '' } });
+export async function endSessionsOf(userId: string): Promise<void> {
+  await SessionModel.deleteMany({ userId });
   sessionCache.forget(userId);
 }
 

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { issueResetCode } from '../../src/services/credentials.service';
 import { PASSWORD } from '../support/client';
 
 export default {
@@ -14,6 +15,27 @@ export default {
     request: ({ owner }) => ['/auth/sign-in', { email: owner.user.email, password: PASSWORD }],
   },
   signOut: { expected: [401, 204, 204, 204] },
+  changePassword: {
+    expected: [401, 200, 200, 200],
+    request: () => ['/auth/password', { currentPassword: PASSWORD, newPassword: 'río abajo 2028' }],
+  },
+  requestReset: {
+    expected: [204, 204, 204, 204],
+    request: ({ owner }) => ['/auth/reset-request', { email: owner.user.email }],
+  },
+  resetPassword: {
+    expected: [200, 200, 200, 200],
+    async request({ owner }) {
+      const { email } = owner.user;
+      const { code } = await issueResetCode(email, 1);
+      return ['/auth/reset', { email, code, newPassword: 'río abajo 2028' }];
+    },
+  },
+  blockUser: {
+    expected: [401, 409, 200, 200],
+    request: ({ owner }) => [`/me/blocks/${owner.user.id}`, { name: 'Ana' }],
+  },
+  unblockUser: { expected: [401, 200, 200, 200], request: ({ owner }) => [`/me/blocks/${owner.user.id}`] },
   getMe: { expected: [401, 200, 200, 200] },
   updateMe: { expected: [401, 200, 200, 200], request: () => ['/me', { language: 'en' }] },
 };

@@ -1,4 +1,4 @@
-import type { SignedIn, SignInInput, SignUpInput } from '@delta/shared/schemas/account';
+import type { SignedIn, SignInInput, SignUpInput, User } from '@delta/shared/schemas/account';
 import { preferences } from '../store/preferences.store';
 import { accountKey, bulkRows, rows } from '../store/rows';
 import { setSession, useSession } from '../store/session.store';
@@ -16,11 +16,21 @@ export async function signUp(input: SignUpInput, idempotencyKey: string): Promis
   await enter(await api.signUp({ body: { ...input, audience, dock } }, { idempotencyKey }));
 }
 
+export async function blockUser(id: string, name: string): Promise<void> {
+  await adoptAccount(await api.blockUser({ params: { id }, body: { name } }));
+}
+
+export async function unblockUser(id: string): Promise<void> {
+  await adoptAccount(await api.unblockUser({ params: { id } }));
+}
+
+export const unsentCount = (): number => waitingEditCount();
+
 /** Edits that never reached the server stay on the device, unseen, until their account signs in again. */
 export async function signOut(): Promise<void> {
   const { user } = useSession.getState();
   if (!user) return;
-  const keepsEdits = waitingEditCount() > 0;
+  const keepsEdits = unsentCount() > 0;
   api.signOut().catch(() => {});
   await preferences.update((chosen) => ({ ...chosen, dock: null, unsent: [] }));
   await setSession({ user: null, token: null });
@@ -29,6 +39,10 @@ export async function signOut(): Promise<void> {
 
 export async function eraseAccountData(userId: string): Promise<void> {
   await Promise.allSettled([rows, bulkRows].map((storage) => storage.removeUnder(accountKey(userId))));
+}
+
+async function adoptAccount(user: User): Promise<void> {
+  if (useSession.getState().user?.id === user.id) await setSession({ user });
 }
 
 async function enter({ user, token }: SignedIn): Promise<void> {

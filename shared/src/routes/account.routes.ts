@@ -1,4 +1,13 @@
-import { signedInSchema, signInSchema, signUpSchema, userChangesSchema, userSchema } from '../schemas/account';
+import {
+  passwordChangeSchema,
+  passwordResetSchema,
+  resetRequestSchema,
+  signedInSchema,
+  signInSchema,
+  signUpSchema,
+  userChangesSchema,
+  userSchema,
+} from '../schemas/account';
 import { noContent } from '../schemas/common';
 import type { RouteTable } from './route';
 
@@ -7,7 +16,7 @@ export const accountRoutes = {
     method: 'POST',
     path: '/auth/sign-up',
     access: 'public',
-    summary: 'Creates an account and signs it in.',
+    summary: 'Creates an account, which accepts the terms of use, and signs it in.',
     body: signUpSchema,
     creates: true,
     response: signedInSchema,
@@ -26,6 +35,30 @@ export const accountRoutes = {
     access: 'user',
     summary: 'Ends this session.',
     response: noContent,
+  },
+  changePassword: {
+    method: 'POST',
+    path: '/auth/password',
+    access: 'user',
+    summary: 'Changes the password and ends every session, this one included. The reply holds a new token.',
+    body: passwordChangeSchema,
+    response: signedInSchema,
+  },
+  requestReset: {
+    method: 'POST',
+    path: '/auth/reset-request',
+    access: 'public',
+    summary: 'Mails a reset code, where the server sends mail. The reply is the same for an unknown address.',
+    body: resetRequestSchema,
+    response: noContent,
+  },
+  resetPassword: {
+    method: 'POST',
+    path: '/auth/reset',
+    access: 'public',
+    summary: 'Spends a reset code on a new password, ends every session and starts a new one.',
+    body: passwordResetSchema,
+    response: signedInSchema,
   },
   getMe: { method: 'GET', path: '/me', access: 'user', summary: "The caller's account.", response: userSchema },
   updateMe: {

@@ -13,6 +13,11 @@ const chosenRoleSchema = roleSchema.exclude(['moderator']);
 export const dockSchema = pointSchema.extend({ name: requiredTextField(80) });
 export type Dock = z.infer<typeof dockSchema>;
 
+/** `name` is the one that the blocker saw, which for a seller may be a business's. */
+const blockedUserSchema = z.object({ id: idSchema, name: z.string() });
+export type BlockedUser = z.infer<typeof blockedUserSchema>;
+export const blockInputSchema = z.object({ name: requiredTextField(80) });
+
 /** The account as its own user sees it. Others only ever see a display name. */
 export const userSchema = z.object({
   id: idSchema,
@@ -22,15 +27,17 @@ export const userSchema = z.object({
   language: languageSchema,
   audience: audienceSchema.nullable(),
   dock: dockSchema.nullable(),
+  blocked: z.array(blockedUserSchema).default([]),
   createdAt: instantSchema,
   deletionRequestedAt: instantSchema.nullable(),
 });
 export type User = z.infer<typeof userSchema>;
 
 export const passwordField = z.string().min(8, 'password_too_short').max(200);
+const knownPasswordField = z.string().min(1, 'required').max(200);
 const displayNameField = requiredTextField(60);
 
-export const signInSchema = z.object({ email: emailField, password: z.string().min(1, 'required').max(200) });
+export const signInSchema = z.object({ email: emailField, password: knownPasswordField });
 export type SignInInput = z.output<typeof signInSchema>;
 
 export const signUpSchema = z.object({
@@ -57,3 +64,23 @@ export type UserChanges = z.output<typeof userChangesSchema>;
 
 export const signedInSchema = z.object({ token: z.string(), user: userSchema });
 export type SignedIn = z.infer<typeof signedInSchema>;
+
+export const passwordChangeSchema = z.object({ currentPassword: knownPasswordField, newPassword: passwordField });
+export type PasswordChange = z.output<typeof passwordChangeSchema>;
+
+export const resetRequestSchema = z.object({ email: emailField });
+
+export const passwordResetSchema = z.object({
+  email: emailField,
+  code: requiredTextField(40),
+  newPassword: passwordField,
+});
+export type PasswordReset = z.output<typeof passwordResetSchema>;
+
+export const DELETION_WORDS = { es: 'ELIMINAR', en: 'DELETE' };
+
+export const deletionRequestSchema = z.object({
+  confirmation: requiredTextField(40)
+    .toUpperCase()
+    .refine((word) => Object.values(DELETION_WORDS).includes(word), 'wrong_confirmation'),
+});

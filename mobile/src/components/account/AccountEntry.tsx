@@ -9,9 +9,9 @@ import { SignInForm } from './SignInForm';
 import { SignUpForm } from './SignUpForm';
 
 /** Signing in or up. It also stands in for any screen that needs an account, which then appears in its place. */
-export function AccountEntry(): ReactElement {
+export function AccountEntry({ isNew = false }: { isNew?: boolean }): ReactElement {
   const { t } = useTranslation();
-  const [mode, setMode] = useState<'signIn' | 'signUp'>('signIn');
+  const [mode, setMode] = useState<'signIn' | 'signUp'>(isNew ? 'signUp' : 'signIn');
   const hasExpired = useUser() !== null;
   const options = [
     { value: 'signIn', label: t('account.haveAccount') },

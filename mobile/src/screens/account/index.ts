@@ -2,7 +2,7 @@ import SignInScreen from './SignInScreen';
 import type { ScreenTable } from '../../navigation/screenTable';
 
 export type AccountParams = {
-  SignIn: undefined;
+  SignIn: { mode?: 'signUp' } | undefined;
 };
 
 export const accountScreens: ScreenTable<AccountParams> = {
