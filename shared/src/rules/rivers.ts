@@ -1,4 +1,5 @@
 import bundledChart from '../../data/waterways.json';
+import { boundsOf, overlaps, type Bounds } from './bounds';
 import { KM_PER_DEGREE, longitudeScale, type Point } from './geo';
 
 export interface Waterway {
@@ -18,6 +19,10 @@ export interface RiverProximity {
 
 const NEAR_METRES = 150;
 const NAMED_METRES = 1000;
+const NAMED_DEGREES = NAMED_METRES / 1000 / KM_PER_DEGREE;
+
+const boundsCache = new WeakMap<Waterway, Bounds>();
+const riverCaches = new WeakMap<readonly Waterway[], WeakMap<Point, RiverProximity | null>>();
 
 export const BUNDLED_WATERWAYS: readonly Waterway[] = bundledChart.features.map((feature) => ({
   name: feature.properties.name,
@@ -28,12 +33,34 @@ export const BUNDLED_WATERWAYS: readonly Waterway[] = bundledChart.features.map(
 export function nearestRiver(point: Point, waterways: readonly Waterway[]): RiverProximity | null {
   let nearest: Waterway | undefined;
   let metres = NAMED_METRES;
+  const lngReach = NAMED_DEGREES / longitudeScale(point);
+  const reach = {
+    south: point.lat - NAMED_DEGREES,
+    north: point.lat + NAMED_DEGREES,
+    west: point.lng - lngReach,
+    east: point.lng + lngReach,
+  };
   for (const waterway of waterways) {
+    if (!overlaps(waterwayBounds(waterway), reach)) continue;
     const toLine = metresToLine(point, waterway.line);
     if (toLine <= metres) [nearest, metres] = [waterway, toLine];
   }
   if (!nearest || nearest.coarse) return null;
   return { name: nearest.name, metres, closeness: metres <= NEAR_METRES ? 'near' : 'about' };
+}
+
+/** `nearestRiver`, worked out once for each record and chart. */
+export function riverOf(place: Point, waterways: readonly Waterway[]): RiverProximity | null {
+  const rivers = riverCaches.get(waterways) ?? new WeakMap<Point, RiverProximity | null>();
+  riverCaches.set(waterways, rivers);
+  if (!rivers.has(place)) rivers.set(place, nearestRiver(place, waterways));
+  return rivers.get(place) ?? null;
+}
+
+export function waterwayBounds(waterway: Waterway): Bounds {
+  const bounds = boundsCache.get(waterway) ?? boundsOf(waterway.line.map(([lng, lat]) => ({ lat, lng })));
+  boundsCache.set(waterway, bounds);
+  return bounds;
 }
 
 /** Works on a flat plane centred on the point, which is exact enough within a kilometre. */

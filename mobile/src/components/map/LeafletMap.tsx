@@ -1,79 +1,53 @@
 'use dom';
 
 import 'leaflet/dist/leaflet.css';
-import openWater from '@delta/shared/data/open-water.json';
-import { DELTA_CENTRE } from '@delta/shared/rules/geo';
+import './leaflet/map.css';
+import type { Bounds } from '@delta/shared/rules/bounds';
 import type { Waterway } from '@delta/shared/rules/rivers';
 import type { DOMProps } from 'expo/dom';
-import L from 'leaflet';
-import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
-import { CHART_COLORS, PALETTES, type Scheme } from '../../theme/tokens';
-import type { MapProps } from './mapTypes';
+import { useEffect, useEffectEvent, useMemo, useRef, useState, type CSSProperties, type ReactElement } from 'react';
+import { ACCENTS, CHART_COLORS, PALETTES, type Scheme } from '../../theme/tokens';
+import type { LeafletProps, MapEvent, MapSetup, OwnPosition } from './leaflet/bridge';
+import { MapCanvas } from './leaflet/MapCanvas';
+import type { MapPin } from './mapTypes';
 
-type Props = Omit<MapProps, 'className'> & { scheme: Scheme; waterways: readonly Waterway[]; dom?: DOMProps };
+function useParsed<Value>(json: string): Value {
+  return useMemo(() => JSON.parse(json) as Value, [json]);
+}
 
-export default function LeafletMap({
-  pins,
-  framing = 'pins',
-  still,
-  scheme,
-  waterways,
-  onPinPress,
-  onMapPress,
-}: Props): ReactElement {
-  const element = useRef<HTMLDivElement>(null);
-  const [map, setMap] = useState<L.Map>();
-  const pressPin = useEffectEvent((id: string) => onPinPress?.(id));
-  const pressMap = useEffectEvent(({ latlng }: L.LeafletMouseEvent) =>
-    onMapPress?.({ lat: latlng.lat, lng: latlng.lng }),
-  );
-
-  useEffect(() => {
-    const moves = { dragging: !still, scrollWheelZoom: !still, touchZoom: !still, doubleClickZoom: !still };
-    const created = L.map(element.current as HTMLDivElement, {
-      ...moves,
-      zoomControl: false,
-      attributionControl: false,
-    });
-    setMap(created.setView(DELTA_CENTRE, 13).on('click', (event) => pressMap(event)));
-    return () => void created.remove();
-  }, [still]);
+export default function LeafletMap(props: LeafletProps & { dom?: DOMProps }): ReactElement {
+  const { scheme, tileUrl, selectedId, framesPins, inset } = props;
+  const setup = useParsed<MapSetup>(props.setupJson);
+  const pins = useParsed<MapPin[]>(props.pinsJson);
+  const waterways = useParsed<Waterway[]>(props.waterwaysJson);
+  const position = useParsed<OwnPosition | null>(props.positionJson);
+  const focus = useParsed<{ bounds: Bounds } | null>(props.focusJson);
+  const frame = useRef<HTMLDivElement>(null);
+  const [canvas, setCanvas] = useState<MapCanvas>();
+  const report = useEffectEvent((event: MapEvent) => void props.onEvent(event));
+  const startView = useEffectEvent(() => canvas?.view ?? props.startView);
 
   useEffect(() => {
-    if (!map) return;
-    const colors = CHART_COLORS[scheme];
-    const chart = L.layerGroup([
-      L.geoJSON(openWater as GeoJSON.FeatureCollection, {
-        interactive: false,
-        style: { stroke: false, fillColor: colors.openWater, fillOpacity: 1 },
-      }),
-      ...waterways.map(({ line }) =>
-        L.polyline(
-          line.map(([lng, lat]) => ({ lat, lng })),
-          { color: colors.river, interactive: false },
-        ),
-      ),
-    ]).addTo(map);
-    return () => void chart.remove();
-  }, [map, scheme, waterways]);
+    const created = new MapCanvas(frame.current as HTMLDivElement, setup, startView(), (event) => report(event));
+    setCanvas(created);
+    return () => created.remove();
+  }, [setup]);
 
-  useEffect(() => {
-    if (!map) return;
-    const markers = pins.map((pin) =>
-      L.circleMarker(pin, { color: PALETTES[scheme].primary, bubblingMouseEvents: false }).on('click', () =>
-        pressPin(pin.id),
-      ),
-    );
-    const layer = L.featureGroup(markers).addTo(map);
-    if (framing === 'pins' && pins.length)
-      map.fitBounds(layer.getBounds(), { padding: [32, 32], maxZoom: 14, animate: false });
-    return () => void layer.remove();
-  }, [map, pins, framing, scheme]);
+  useEffect(() => canvas?.setInset({ top: inset.top, bottom: inset.bottom }), [canvas, inset.top, inset.bottom]);
+  useEffect(() => canvas?.setChart(waterways, scheme), [canvas, waterways, scheme]);
+  useEffect(() => canvas?.setTiles(tileUrl), [canvas, tileUrl]);
+  useEffect(() => canvas?.setPins(pins, framesPins), [canvas, pins, framesPins]);
+  useEffect(() => canvas?.select(selectedId), [canvas, selectedId]);
+  useEffect(() => canvas?.setPosition(position), [canvas, position]);
+  useEffect(() => canvas?.reveal(focus?.bounds), [canvas, focus]);
 
-  return (
-    <div
-      ref={element}
-      style={{ position: 'absolute', inset: 0, width: '100%', zIndex: 0, background: CHART_COLORS[scheme].land }}
-    />
-  );
+  const style = { ...colorsOf(scheme), '--map-inset-top': `${inset.top}px` } as CSSProperties;
+  return <div ref={frame} data-delta-map={scheme} style={style} />;
+}
+
+function colorsOf(scheme: Scheme): Record<string, string> {
+  const { primary, card, line, 'on-primary': onPrimary } = PALETTES[scheme];
+  const accents = Object.entries(ACCENTS).map(([name, shades]) => [name, shades[scheme]] as const);
+  const colors = Object.entries({ ...CHART_COLORS[scheme], primary, card, line, onPrimary });
+  return Object.fromEntries([...colors, ...accents].map(([name, color]) => [`--map-${name}`, color]));
 }

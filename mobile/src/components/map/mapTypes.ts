@@ -1,3 +1,4 @@
+import type { Bounds } from '@delta/shared/rules/bounds';
 import type { Point } from '@delta/shared/rules/geo';
 import type { Category } from '@delta/shared/rules/sections';
 
@@ -10,6 +11,16 @@ export interface MapPin extends Point {
   number?: number;
 }
 
+export interface MapView extends Point {
+  zoom: number;
+}
+
+/** The pixels at the map's edges that the screen covers with its own controls. */
+export interface MapInset {
+  top: number;
+  bottom: number;
+}
+
 /** The map interface. Leaflet draws it in the app; tests use a static list of its pins. */
 export interface MapProps {
   pins: readonly MapPin[];
@@ -17,6 +28,15 @@ export interface MapProps {
   framing?: 'pins' | 'delta';
   /** A picture inside a scrolling screen: it does not pan or zoom. */
   still?: boolean;
+  /** Where a `delta` map starts instead of the Delta's centre. */
+  startView?: MapView;
+  /** Each new object brings its points into view. */
+  focus?: { points: readonly Point[] };
+  /** Drawn larger, and never inside a cluster. */
+  selectedId?: string;
+  inset?: MapInset;
+  /** `bounds` leaves out the inset. */
+  onViewChange?(view: MapView, bounds: Bounds): void;
   onPinPress?(id: string): void;
   onMapPress?(point: Point): void;
   /** Must give it a height. */
