@@ -1,12 +1,9 @@
-import { defineModel } from './defineModel';
+import type { Claim } from '@delta/shared/schemas/moderation';
+import { defineModel, type Stored } from './defineModel';
 
-/** A user's "this is my business", waiting for a moderator. */
-export interface ClaimRecord {
-  _id: string;
-  businessId: string;
+/** A user's "this is my business", waiting for a moderator. A decision deletes it. */
+export interface ClaimRecord extends Stored<Claim> {
   claimantId: string;
-  message: string | null;
-  createdAt: string;
 }
 
 export const ClaimModel = defineModel<ClaimRecord>(
@@ -14,3 +11,7 @@ export const ClaimModel = defineModel<ClaimRecord>(
   [{ businessId: 1, claimantId: 1 }, { unique: true }],
   [{ claimantId: 1 }],
 );
+
+export function toClaim({ _id, businessId, message, phone, createdAt }: ClaimRecord): Claim {
+  return { id: _id, businessId, message, phone: phone ?? null, createdAt };
+}

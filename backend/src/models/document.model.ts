@@ -1,14 +1,9 @@
-import { defineModel, REQUEST_KEY_INDEX } from './defineModel';
+import type { BoatDocument } from '@delta/shared/schemas/document';
+import { defineModel, REQUEST_KEY_INDEX, type Stored } from './defineModel';
 
-export interface DocumentRecord {
-  _id: string;
-  boatId: string;
+export interface DocumentRecord extends Stored<Omit<BoatDocument, 'fileUrl'>> {
   ownerId: string;
-  kind: 'licence' | 'navigation_authorization' | 'other';
   fileId: string;
-  mimeType: string;
-  expiresOn: string | null;
-  uploadedAt: string;
   requestKey?: string;
 }
 
@@ -18,3 +13,7 @@ export const DocumentModel = defineModel<DocumentRecord>(
   [{ boatId: 1 }],
   REQUEST_KEY_INDEX,
 );
+
+export function toDocument({ _id, boatId, kind, mimeType, expiresOn, uploadedAt }: DocumentRecord): BoatDocument {
+  return { id: _id, boatId, kind, fileUrl: `/api/documents/${_id}/file`, mimeType, expiresOn, uploadedAt };
+}

@@ -1,9 +1,8 @@
 import type { Boat, BoatInput } from '@delta/shared/schemas/boat';
 import type { Page, PageQuery } from '@delta/shared/schemas/query';
 import type { Deletion } from '@delta/shared/schemas/synced';
-import { DocumentModel } from '../models/document.model';
 import { BoatModel } from '../models/synced.model';
-import { deleteFiles } from './file.service';
+import { deleteDocuments } from './document.service';
 import { claimPhotos } from './photo.service';
 import { SyncedCollection, type Edit } from './synced.service';
 
@@ -20,12 +19,6 @@ export async function writeBoat(edit: Edit<BoatInput>): Promise<Boat | Deletion>
     beforeSave: (replaced) =>
       claimPhotos(edit.ownerId, { field: 'photoUrl', urls, held: [replaced?.photoUrl ?? null], use: 'private' }),
   });
-  if ('deleted' in version) await deleteDocumentsOf(version.id);
+  if ('deleted' in version) await deleteDocuments({ boatId: version.id });
   return version;
-}
-
-async function deleteDocumentsOf(boatId: string): Promise<void> {
-  const fileIds = await DocumentModel.distinct('fileId', { boatId });
-  await DocumentModel.deleteMany({ boatId });
-  await deleteFiles({ _id: { $in: fileIds } });
 }
