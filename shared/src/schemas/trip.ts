@@ -12,13 +12,15 @@ import { costField, countField, optionalField, requiredTextField } from './field
 import { stampFields } from './synced';
 
 export const MAX_STAGES = 20;
+/** Of a trip's name and a stage's label. */
+export const MAX_NAME_LENGTH = 80;
 
 export const stageInputSchema = z.object({
   id: idSchema.optional(),
   placeId: optionalField(idSchema),
   lat: latitudeSchema,
   lng: longitudeSchema,
-  label: requiredTextField(80),
+  label: requiredTextField(MAX_NAME_LENGTH),
   mooringCost: costField,
   foodCost: costField,
   otherCost: costField,
@@ -27,7 +29,7 @@ export const stageInputSchema = z.object({
 
 /** Stages count in the order of the array; `order` and a missing `id` follow from it. */
 export const tripInputSchema = z.object({
-  name: requiredTextField(80),
+  name: requiredTextField(MAX_NAME_LENGTH),
   date: daySchema,
   boatId: optionalField(idSchema),
   fuelPricePerLitre: costField,
@@ -37,7 +39,8 @@ export const tripInputSchema = z.object({
   stages: z
     .array(stageInputSchema)
     .max(MAX_STAGES)
-    .transform((stages) => stages.map((stage, order) => ({ ...stage, id: stage.id ?? `stage-${order}`, order }))),
+    .transform((stages) => stages.map((stage, order) => ({ ...stage, id: stage.id ?? `stage-${order}`, order })))
+    .refine((stages) => new Set(stages.map(({ id }) => id)).size === stages.length, 'repeated_stage'),
 });
 export type TripInput = z.output<typeof tripInputSchema>;
 export type Stage = TripInput['stages'][number];
