@@ -1,5 +1,61 @@
-const es = { photos: {}, errors: {} };
+const es = {
+  photos: {
+    add_one: 'Agregar foto',
+    add_other: 'Agregar fotos',
+    take: 'Sacar foto',
+    numbered: 'Foto {{number}} de {{total}}',
+    open: '{{label}}: ampliar foto {{number}} de {{total}}',
+    cover: 'Portada',
+    makeCover: 'Usar de portada',
+    moveEarlier: 'Mover antes',
+    moveLater: 'Mover después',
+    remove: 'Quitar foto',
+    arrangeHint: '{{count}} de {{max}}. Tocá una para moverla o quitarla.',
+    changeHint: 'Tocala para quitarla.',
+    sending: 'subiendo',
+    failed: 'no se subió',
+    uploadFailed: 'Falta subir alguna foto. {{reason}}',
+    tooMany_one: 'Entraba una sola foto más: agregamos la primera.',
+    tooMany_other: 'Entraban {{count}} fotos más: agregamos las primeras.',
+    unreadable: 'No pudimos leer una de las fotos. Probá con una JPEG o PNG.',
+    previous: 'Foto anterior',
+    next: 'Foto siguiente',
+    zoom: 'Acercar o alejar',
+  },
+  errors: {
+    camera_denied: 'Para sacar fotos, permití la cámara en los ajustes del teléfono.',
+    photo_gone: 'Una foto ya no está en este equipo. Quitala y elegila de nuevo.',
+  },
+};
 
-const en: typeof es = { photos: {}, errors: {} };
+const en: typeof es = {
+  photos: {
+    add_one: 'Add a photo',
+    add_other: 'Add photos',
+    take: 'Take a photo',
+    numbered: 'Photo {{number}} of {{total}}',
+    open: '{{label}}: enlarge photo {{number}} of {{total}}',
+    cover: 'Cover',
+    makeCover: 'Make cover',
+    moveEarlier: 'Move earlier',
+    moveLater: 'Move later',
+    remove: 'Remove photo',
+    arrangeHint: '{{count}} of {{max}}. Tap one to move or remove it.',
+    changeHint: 'Tap it to remove it.',
+    sending: 'uploading',
+    failed: 'not uploaded',
+    uploadFailed: 'A photo is not uploaded yet. {{reason}}',
+    tooMany_one: 'There was room for one more photo, so we added the first.',
+    tooMany_other: 'There was room for {{count}} more photos, so we added the first ones.',
+    unreadable: "We couldn't read one of the photos. Try a JPEG or PNG.",
+    previous: 'Previous photo',
+    next: 'Next photo',
+    zoom: 'Zoom in or out',
+  },
+  errors: {
+    camera_denied: "To take photos, allow the camera in your phone's settings.",
+    photo_gone: 'A photo is no longer on this device. Remove it and choose it again.',
+  },
+};
 
 export const photos = { es, en };
