@@ -7,6 +7,8 @@ export interface ListingRecord extends Stored<Omit<ManagedListing, 'sellerType'>
   /** Raised by every change. */
   revision: number;
   statusBeforeHidden?: ListingStatus;
+  /** Hidden by three reports and not yet seen by a moderator. */
+  hiddenByReports?: boolean;
   /** Users whose earlier report a moderator overruled; reporting it again only queues it. */
   overruledReporterIds?: string[];
   requestKey?: string;
