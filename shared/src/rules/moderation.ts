@@ -16,6 +16,7 @@ export const REPORT_REASONS = {
 } as const satisfies Record<ReportableType, readonly string[]>;
 
 const REPORTS_THAT_HIDE = 3;
+const NEW_ACCOUNT_DAYS = 7;
 
 /** Stands for the status that a hidden item had before. */
 const EARLIER = 'earlier';
@@ -71,4 +72,9 @@ export function allowedActions(type: ModeratedType, standing: Standing): Moderat
 /** Whether reports hide a listing. Those of users whom a moderator has overruled about it do not count. */
 export function reportsHide(reporterIds: readonly string[], overruledIds: readonly string[] = []): boolean {
   return reporterIds.filter((id) => !overruledIds.includes(id)).length >= REPORTS_THAT_HIDE;
+}
+
+/** An account this young is marked in the queue. */
+export function isNewAccount(ageInDays: number): boolean {
+  return ageInDays < NEW_ACCOUNT_DAYS;
 }
