@@ -63,6 +63,12 @@ export function changeStage(trip: TripInput, id: string, changes: Partial<Stage>
   return { ...trip, stages: trip.stages.map((stage) => (stage.id === id ? { ...stage, ...changes } : stage)) };
 }
 
+export function addOtherCost(trip: TripInput, id: string, amount: number): TripInput {
+  const earlier = trip.stages.find((stage) => stage.id === id)?.otherCost ?? 0;
+  // Whole cents, so that the sum reads back from its field as it was.
+  return changeStage(trip, id, { otherCost: Math.round((earlier + amount) * 100) / 100 });
+}
+
 function withStages(trip: TripInput, stages: readonly Stage[]): TripInput {
   return { ...trip, stages: stages.map((stage, order) => ({ ...stage, order })) };
 }

@@ -1,4 +1,3 @@
-import { deltaDay } from '@delta/shared/rules/deltaTime';
 import { isFull, stopAt } from '@delta/shared/rules/tripStages';
 import type { Business } from '@delta/shared/schemas/business';
 import { MAX_STAGES, type TripInput } from '@delta/shared/schemas/trip';
@@ -7,9 +6,9 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '../../hooks/useAction';
-import { useNow } from '../../hooks/useNow';
 import { useSignedInAction } from '../../hooks/useSignedInAction';
-import { useTrips, type Kept } from '../../hooks/useSynced';
+import type { Kept } from '../../hooks/useSynced';
+import { useTripsByNearness } from '../../hooks/useTripsByNearness';
 import { addStopToTrip } from '../../services/trips.service';
 import { showToast } from '../../store/dialogs.store';
 import { Button } from '../ui/Button';
@@ -46,10 +45,7 @@ export function AddToTripButton({ business, className }: Props): ReactElement {
 function TripChoice({ business, onClose }: { business: Business; onClose(): void }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const today = deltaDay(useNow());
-  const trips = useTrips() ?? [];
-  const coming = trips.filter((trip) => trip.content.date >= today).reverse();
-  const offered = [...coming, ...trips.slice(coming.length)].slice(0, TRIPS_OFFERED);
+  const offered = useTripsByNearness()?.slice(0, TRIPS_OFFERED);
 
   const [add] = useAction(async ({ id, content: { name, stages } }: Kept<TripInput>) => {
     if (isFull(stages)) return showToast(t('trips.full', { max: MAX_STAGES }));
@@ -68,7 +64,7 @@ function TripChoice({ business, onClose }: { business: Business; onClose(): void
   return (
     <Sheet title={t('trips.addTo')} onClose={onClose}>
       <Button icon={Plus} label={t('trips.create')} onPress={start} />
-      {offered.map((trip) => (
+      {offered?.map((trip) => (
         <TripCard key={trip.id} trip={trip} onPress={() => add(trip)} />
       ))}
     </Sheet>

@@ -173,6 +173,7 @@ const es = {
     tank: 'Tanque (L)',
     tankHint: 'Te avisamos si una salida pide más de dos tercios.',
     photo: 'Foto (solo la ves vos)',
+    photoRefused: 'No se pudo subir la foto del barco. {{reason}}',
     photoFollows: 'Guardado. La foto se sube cuando haya conexión.',
     delete: 'Eliminar barco',
     deleteTitle: '¿Eliminar {{name}}?',
@@ -180,7 +181,6 @@ const es = {
   },
   errors: {
     repeated_stage: 'Hay una parada repetida.',
-    other_currency: 'La salida está en otra moneda, y no convertimos.',
   },
 };
 
@@ -359,6 +359,7 @@ const en: typeof es = {
     tank: 'Tank (L)',
     tankHint: 'We warn you when a trip needs more than two thirds of it.',
     photo: 'Photo (only you see it)',
+    photoRefused: "The boat's photo could not be uploaded. {{reason}}",
     photoFollows: 'Saved. The photo uploads when there is a connection.',
     delete: 'Delete boat',
     deleteTitle: 'Delete {{name}}?',
@@ -366,7 +367,6 @@ const en: typeof es = {
   },
   errors: {
     repeated_stage: 'A stop is repeated.',
-    other_currency: "The trip is in another currency, and we don't convert.",
   },
 };
 
