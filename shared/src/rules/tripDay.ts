@@ -1,4 +1,4 @@
-import SunCalc from 'suncalc';
+import { getTimes } from 'suncalc';
 import type { Stage, TripInput } from '../schemas/trip';
 import { DAY_MS, deltaDay, deltaInstant, MINUTE_MS } from './deltaTime';
 import type { Point } from './geo';
@@ -49,10 +49,11 @@ function closure(hours: Hours, at: number | null, date: string): Visit['closed']
 
 /** The sunset that the end of the trip is measured against: an arrival in the small hours belongs to the evening before. */
 function sunsetFor(point: Point, date: string, endsAt: number | null): number | null {
-  const sunOn = (day: string): SunCalc.GetTimesResult =>
-    SunCalc.getTimes(new Date(deltaInstant(day, '12:00')), point.lat, point.lng);
+  const sunOn = (day: string): ReturnType<typeof getTimes> =>
+    getTimes(new Date(deltaInstant(day, '12:00')), point.lat, point.lng);
   const lastDay = endsAt === null ? date : deltaDay(endsAt);
-  const isStillNight = endsAt !== null && lastDay !== date && endsAt < sunOn(lastDay).sunrise.getTime();
-  const sunset = sunOn(isStillNight ? deltaDay(endsAt - DAY_MS) : lastDay).sunset.getTime();
-  return Number.isNaN(sunset) ? null : sunset;
+  const isStillNight = endsAt !== null && lastDay !== date && endsAt < Number(sunOn(lastDay).sunrise);
+  const sunset = sunOn(isStillNight ? deltaDay(endsAt - DAY_MS) : lastDay).sunset;
+  // Near the poles there may be none.
+  return sunset?.getTime() || null;
 }

@@ -103,7 +103,12 @@ export function StagePanel({ editor, stage, currency, isLast }: Props): ReactEle
       </View>
       <View className="flex-row flex-wrap gap-2">
         <IconButton icon={ArrowUp} label={t('tripRoute.moveUp')} disabled={!order} onPress={() => move(order - 1)} />
-        <IconButton icon={ArrowDown} label={t('tripRoute.moveDown')} disabled={isLast} onPress={() => move(order + 1)} />
+        <IconButton
+          icon={ArrowDown}
+          label={t('tripRoute.moveDown')}
+          disabled={isLast}
+          onPress={() => move(order + 1)}
+        />
         {place && (
           <IconButton
             icon={Info}
@@ -111,7 +116,13 @@ export function StagePanel({ editor, stage, currency, isLast }: Props): ReactEle
             onPress={() => navigation.navigate('Business', { id: place.id })}
           />
         )}
-        <IconButton tone="destructive" icon={Trash} label={t('tripRoute.remove')} className="ml-auto" onPress={remove} />
+        <IconButton
+          tone="destructive"
+          icon={Trash}
+          label={t('tripRoute.remove')}
+          className="ml-auto"
+          onPress={remove}
+        />
       </View>
     </View>
   );

@@ -44,7 +44,12 @@ export function StopsFromList(props: Props & { typed: string; from?: Point; onFr
       <ChipRow className="pt-4">
         <Chip label={t('common.all')} selected={!category} onPress={() => setCategory(undefined)} />
         {categoryOrder.map((name) => (
-          <Chip key={name} label={t(`categories.${name}`)} selected={name === category} onPress={() => setCategory(name)} />
+          <Chip
+            key={name}
+            label={t(`categories.${name}`)}
+            selected={name === category}
+            onPress={() => setCategory(name)}
+          />
         ))}
       </ChipRow>
       <List
@@ -68,7 +73,9 @@ export function StopsFromMap({ onPick }: Props): ReactElement {
   const [chosen, setChosen] = useState<Stop>();
   const freePin = chosen?.placeId === null ? chosen : undefined;
   const pins = useMemo(() => {
-    const places = catalog.businesses.all().map(({ id, name, category, lat, lng }) => ({ id, label: name, category, lat, lng }));
+    const places = catalog.businesses
+      .all()
+      .map(({ id, name, category, lat, lng }) => ({ id, label: name, category, lat, lng }));
     return freePin ? [...places, { id: 'free-pin', label: freePin.label, lat: freePin.lat, lng: freePin.lng }] : places;
   }, [catalog, freePin]);
   function choosePlace(id: string): void {

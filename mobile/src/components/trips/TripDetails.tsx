@@ -35,7 +35,7 @@ export function TripDetails({ editor }: { editor: TripEditor }): ReactElement {
   const sunset = useStore(editor.plan, (plan) => plan.day.sunset);
   const hasBoat = useStore(editor.plan, (plan) => plan.boat !== null);
   const field = useLiveForm(FIELDS, details, (changes) => editor.set(changes));
-  
+
   const { currency } = details;
   return (
     <Section title={t('tripDetails.title')}>

@@ -34,7 +34,8 @@ export default function BoatEditorScreen({ route }: ScreenProps<BoatParams['Boat
   const boats = useBoats();
   const boat = boats?.find((kept) => kept.id === id);
   const knowsPhotos = waitingBoatPhotos.useLoaded();
-  if (!boats || !knowsPhotos || (id && !boat)) return <MissingRecord title={t('boatEditor.editTitle')} loading={!knowsPhotos} />;
+  if (!boats || !knowsPhotos || (id && !boat))
+    return <MissingRecord title={t('boatEditor.editTitle')} loading={!knowsPhotos} />;
   return <BoatForm key={id} boat={boat} />;
 }
 
@@ -103,9 +104,7 @@ function BoatForm({ boat }: { boat: Kept<BoatInput> | undefined }): ReactElement
           />
           <TextField name="tankLitres" kind="measure" label={t('boatEditor.tank')} hint={t('boatEditor.tankHint')} />
         </Section>
-        {boat && (
-          <Button tone="destructive" icon={Trash} label={t('boatEditor.delete')} onPress={() => remove(boat)} />
-        )}
+        {boat && <Button tone="destructive" icon={Trash} label={t('boatEditor.delete')} onPress={() => remove(boat)} />}
       </Form>
     </Screen>
   );

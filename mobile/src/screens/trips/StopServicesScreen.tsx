@@ -35,7 +35,11 @@ function Services({ stage }: { stage: Stage }): ReactElement {
     [groups],
   );
   return (
-    <Screen title={t('tripServices.title')} subtitle={t('tripServices.subtitle', { label: stage.label })} scrolls={false}>
+    <Screen
+      title={t('tripServices.title')}
+      subtitle={t('tripServices.subtitle', { label: stage.label })}
+      scrolls={false}
+    >
       <List
         source={useCatalogSource(rows)}
         empty={{ icon: MapPin, title: t('tripServices.none'), message: t('tripServices.noneMessage') }}
