@@ -1,0 +1,1 @@
+export default { getChart: { expected: [200, 200, 200, 200] } };
