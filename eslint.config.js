@@ -28,7 +28,7 @@ const forbid = (files, ...patterns) => ({
 });
 
 export default defineConfig(
-  globalIgnores(['**/dist', 'data', 'data-demo', 'test-results', 'mobile/{android,ios,.expo}']),
+  globalIgnores(['**/dist', 'data', 'test-results', 'mobile/{android,ios,.expo}']),
   js.configs.recommended,
   typescript.configs.strict,
   {

@@ -13,7 +13,7 @@ export const openTab = (page, name) => page.getByRole('tab', { name }).filter({ 
 
 export async function submitSignIn(page, account) {
   await field(page, 'Correo electrónico').fill(account.user.email);
-  await field(page, 'Contraseña').fill(PASSWORD);
+  await field(page, 'Contraseña').fill(account.password ?? PASSWORD);
   await button(page, 'Ingresar').last().click();
   await expect(field(page, 'Contraseña')).toHaveCount(0);
 }

@@ -1,3 +1,6 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
 import { test as base, expect } from '@playwright/test';
 import { apiClient, signUpAt } from '../../backend/test/support/client';
 import { runCommand, startProcess } from '../../backend/test/support/command';
@@ -10,15 +13,20 @@ export const test = base.extend({
   /** Settings for the test's server: `test.use({ settings: { STARTER_PLACES: 'on' } })`. */
   settings: [{}, { option: true }],
 
+  /** True serves the content of `npm run demo`. */
+  demo: [false, { option: true }],
+
   /** The built server, on a new database for each test. Its helpers arrange data through the HTTP API. */
-  server: async ({ settings }, use) => {
-    const environment = newEnvironment(settings);
-    const running = await startProcess(environment);
+  server: async ({ settings, demo }, use) => {
+    const demoDir = demo && mkdtempSync(path.join(tmpdir(), 'delta-demo-'));
+    const environment = demo ? { DATA_DIR: path.join(demoDir, 'demo') } : newEnvironment(settings);
+    const running = await (demo ? startProcess({ DATA_DIR: demoDir, PORT: '0' }, 'demo') : startProcess(environment));
     let moderator;
     const server = {
       url: running.url,
       environment,
       guest: apiClient(running.url),
+      demoPassword: /the password (\w+)/.exec(running.output.stdout)?.[1],
       command: (...args) => runCommand(args, environment),
       newUser: (fields = {}) => signUpAt(running.url, fields),
       moderator: () =>
@@ -35,7 +43,8 @@ export const test = base.extend({
     };
     await use(server);
     await running.stop();
-    await dropDatabase(environment);
+    if (demo) rmSync(demoDir, { recursive: true, force: true });
+    else await dropDatabase(environment);
   },
 
   baseURL: ({ server }, use) => use(server.url),
