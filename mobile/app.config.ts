@@ -1,14 +1,67 @@
 import type { ExpoConfig } from 'expo/config';
 
+const BRAND_BLUE = '#0B4F9C';
+const APP_ID = 'ar.deltanautico.app';
+
+const PERMISSION_TEXTS = {
+  es: {
+    NSLocationWhenInUseUsageDescription:
+      'Usamos tu posición para mostrarte lo que hay cerca y para que puedas decir dónde estás en una emergencia.',
+    NSPhotoLibraryUsageDescription: 'Elegí fotos para tus publicaciones, tu negocio o tu barco.',
+  },
+  en: {
+    NSLocationWhenInUseUsageDescription:
+      'We use your position to show what is nearby, and so that you can say where you are in an emergency.',
+    NSPhotoLibraryUsageDescription: 'Choose photos for your listings, your business or your boat.',
+  },
+};
+
 const config: ExpoConfig = {
   name: 'Delta Náutico',
   slug: 'delta-nautico',
   scheme: 'deltanautico',
   version: '0.1.0',
+  icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
-  ios: { bundleIdentifier: 'ar.deltanautico.app', supportsTablet: true },
-  android: { package: 'ar.deltanautico.app' },
-  web: { bundler: 'metro', output: 'single', lang: 'es', themeColor: '#0B4F9C' },
+  locales: { es: { ios: PERMISSION_TEXTS.es }, en: { ios: PERMISSION_TEXTS.en } },
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: { CFBundleAllowMixedLocalizations: true },
+  },
+  android: {
+    package: APP_ID,
+    adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: BRAND_BLUE },
+    // The system's pickers hand over single files, so the app needs no storage permission.
+    blockedPermissions: ['READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE', 'SYSTEM_ALERT_WINDOW', 'VIBRATE'].map(
+      (name) => `android.permission.${name}`,
+    ),
+  },
+  web: { bundler: 'metro', output: 'single', lang: 'es', themeColor: BRAND_BLUE },
+  plugins: [
+    ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 220, backgroundColor: BRAND_BLUE }],
+    ['expo-localization', { supportedLocales: Object.keys(PERMISSION_TEXTS) }],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: PERMISSION_TEXTS.es.NSLocationWhenInUseUsageDescription,
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        photosPermission: PERMISSION_TEXTS.es.NSPhotoLibraryUsageDescription,
+        cameraPermission: false,
+        microphonePermission: false,
+      },
+    ],
+    // Its backup rules take in nothing but plain preferences, which leaves out the token and every stored file.
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: true }],
+  ],
 };
 
 export default config;
