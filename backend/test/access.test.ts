@@ -1,16 +1,7 @@
 import { routes } from '@delta/shared/routes/table';
 import { describe, expect, test } from 'vitest';
+import { accessCases as cases, CALLERS, castOf } from './support/accessCases';
 import { testServer } from './support/server';
-
-/**
- * Each file in `access/` maps route names to `{ expected, request }`. `expected` lists the status for a guest,
- * the owner, another user and a moderator. `request` sets up what the owner has and returns `[path, body]`.
- */
-const cases = Object.assign(
-  {},
-  ...Object.values(import.meta.glob('./access/*.ts', { eager: true, import: 'default' })),
-);
-const CALLERS = ['guest', 'owner', 'other', 'moderator'];
 
 const server = testServer();
 
@@ -20,14 +11,9 @@ test('every route has an access case, and every case a route', () => {
 
 describe.each(Object.keys(cases))('%s', (name) => {
   test.each(CALLERS)('as %s', async (caller) => {
-    const people = {
-      guest: server.guest,
-      owner: await server.newUser(),
-      other: await server.newUser(),
-      moderator: await server.newModerator(),
-    };
+    const people = await castOf(server);
     const route = routes[name];
-    const [path, body] = (await cases[name].request?.({ server, ...people })) ?? [route.path];
+    const [path, body] = (await cases[name].request?.(people)) ?? [route.path];
 
     const reply = await people[caller].send(route.method, path, body);
 

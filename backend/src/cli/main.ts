@@ -1,7 +1,7 @@
 import { Command } from 'commander';
 import { config as readDotenv } from 'dotenv';
 import { version } from '../../../package.json';
-import { OperatorError } from '../config/OperatorError';
+import { asOperatorError } from '../config/OperatorError';
 import { backupCommand } from './backup.command';
 import { demoCommand } from './demo.command';
 import { importCommand } from './import.command';
@@ -29,6 +29,6 @@ for (const command of [
 try {
   await program.parseAsync();
 } catch (error) {
-  console.error(error instanceof OperatorError ? error.message : error);
+  console.error(asOperatorError(error)?.message ?? error);
   process.exitCode = 1;
 }

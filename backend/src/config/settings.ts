@@ -28,6 +28,7 @@ const settingsSchema = z
     MAP_ATTRIBUTION: z.string().optional(),
     SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// address' }).optional(),
     CONTACT_EMAIL: z.email('must be an e-mail address').optional(),
+    OPERATOR_NAME: z.string().optional(),
     STARTER_PLACES: z.stringbool({ error: 'must be on or off' }).default(true),
     LOG_LEVEL: z
       .enum(['debug', 'info', 'warn', 'error', 'silent'], 'must be debug, info, warn, error or silent')

@@ -1,11 +1,11 @@
-import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { mkdirSync, readFileSync, statfsSync, writeFileSync } from 'node:fs';
 import { createServer, type AddressInfo } from 'node:net';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { lock } from 'proper-lockfile';
 import { logger } from '../config/logger';
-import { OperatorError } from '../config/OperatorError';
+import { diskFull, OperatorError } from '../config/OperatorError';
 import { readSecret } from '../config/secrets';
+import { lockFolder } from './folderLock';
 import { findMongod } from './mongodBinary';
 import { mongodLogFile, spawnMongod, type MongodProcess } from './mongodProcess';
 import { managedUri, prepareReplicaSet } from './replicaSet';
@@ -17,10 +17,10 @@ export interface DatabaseAddress {
   release(): Promise<void>;
 }
 
-/** A killed process's lock counts as abandoned after this long. */
-const LOCK_STALE_MS = 4000;
 const START_TIMEOUT_MS = 120_000;
 const RESTART_DELAY_MS = 500;
+/** `mongod` sets this much aside for its journal. */
+const WORKING_SPACE_BYTES = 300 * 2 ** 20;
 /** `mongod` exits with this while an earlier one is still closing the same folder. */
 const FOLDER_BUSY_EXIT = 100;
 
@@ -37,27 +37,11 @@ export async function openManagedDatabase(dataDir: string, mongodBin: string | u
   try {
     const binary = await findMongod(mongodBin);
     const port = await freePort(storedPort()).catch(() => freePort(0));
-    writeFileSync(portFile, String(port));
+    if (port !== storedPort()) writeFileSync(portFile, String(port));
     const stop = await supervise(() => startMongod(binary, dataDir, port, password));
     return { uri: managedUri(port, password), owned: true, release: () => stop().finally(unlock) };
   } catch (error) {
     await unlock();
-    throw error;
-  }
-}
-
-async function lockFolder(dataDir: string): Promise<(() => Promise<void>) | undefined> {
-  try {
-    return await lock(dataDir, {
-      lockfilePath: path.join(dataDir, 'running.lock'),
-      stale: LOCK_STALE_MS,
-      update: 1000,
-      retries: { retries: 22, factor: 1, minTimeout: 250 },
-      // mongod's own lock still guards the data, so a stalled refresh is no reason to stop.
-      onCompromised: (err) => logger.warn({ err }, 'The data folder lock was not refreshed in time'),
-    });
-  } catch (error) {
-    if ((error as NodeJS.ErrnoException).code === 'ELOCKED') return undefined;
     throw error;
   }
 }
@@ -80,6 +64,8 @@ async function startMongod(binary: string, dataDir: string, port: number, passwo
     mongod = spawnMongod(binary, dataDir, port);
   }
   await mongod.stop();
+  const { bavail, bsize } = statfsSync(dataDir);
+  if (bavail * bsize < WORKING_SPACE_BYTES) throw diskFull();
   throw new OperatorError(`The database did not start; its reason is at the end of ${mongodLogFile(dataDir)}.`);
 }
 
@@ -93,7 +79,10 @@ async function supervise(start: () => Promise<MongodProcess>): Promise<() => Pro
       if (stopping) return;
       logger.error('The database stopped; starting it again');
       await sleep(RESTART_DELAY_MS);
-      mongod = await start().catch(() => mongod);
+      mongod = await start().catch((error: Error) => {
+        logger.error(error instanceof OperatorError ? error.message : 'The database did not start');
+        return mongod;
+      });
     }
     await mongod.stop();
   })();

@@ -8,6 +8,8 @@ export const ACCOUNT_LIMITS = {
   boats: 50,
   documents: 200,
   favorites: 2000,
+  reports: 500,
+  claims: 20,
   files: 20_000,
 } as const;
 

@@ -5,7 +5,7 @@ export const PASSWORD = 'río arriba 2027';
 /** A caller of the HTTP API. `send` returns status and body; the named methods return the body and throw on a refusal. */
 export function apiClient(url, token?) {
   async function send(method, path, body?, headers = {}) {
-    const isJson = body !== undefined && !(body instanceof FormData);
+    const isJson = body !== undefined && !(body instanceof FormData || body instanceof Blob);
     const response = await fetch(`${url}/api${path.replace(/^\/api/, '')}`, {
       method,
       headers: {

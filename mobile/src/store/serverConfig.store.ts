@@ -9,6 +9,7 @@ export const serverConfig = storedValue({
     mapTileUrl: null,
     mapAttribution: null,
     contactEmail: null,
+    operatorName: null,
     publicUrl: null,
     sendsMail: false,
     demo: false,

@@ -6,6 +6,7 @@ export const serverConfigSchema = z.object({
   mapTileUrl: z.string().nullable(),
   mapAttribution: z.string().nullable(),
   contactEmail: z.string().nullable(),
+  operatorName: z.string().nullable().default(null),
   publicUrl: z.string().nullable(),
   sendsMail: z.boolean(),
   demo: z.boolean(),
