@@ -1,5 +1,5 @@
 import type { Point } from '@delta/shared/rules/geo';
-import { decimalDegrees } from '@delta/shared/rules/pastedPoint';
+import { decimalDegrees } from '@delta/shared/rules/coordinates';
 import { Platform } from 'react-native';
 import { copyText, openLink } from './links.service';
 

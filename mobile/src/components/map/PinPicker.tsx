@@ -1,5 +1,5 @@
 import { isInDelta, type Point } from '@delta/shared/rules/geo';
-import { decimalDegrees, parsePastedPoint } from '@delta/shared/rules/pastedPoint';
+import { decimalDegrees, parsePastedPoint } from '@delta/shared/rules/coordinates';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactElement } from 'react';

@@ -32,7 +32,7 @@ export interface MapProps {
   startView?: MapView;
   /** Each new object brings its points into view. */
   focus?: { points: readonly Point[] };
-  /** Drawn larger, and never inside a cluster. */
+  /** This pin, or the cluster that holds it, is drawn larger. */
   selectedId?: string;
   inset?: MapInset;
   /** `bounds` leaves out the inset. */

@@ -19,7 +19,6 @@ export class PinLayer {
   private clusters?: Clusters;
   /** Stages and plain pins, which never join a cluster. */
   private loose: readonly MapPin[] = [];
-  private clustered: readonly MapPin[] = [];
   private selectedId?: string;
 
   constructor(
@@ -33,12 +32,11 @@ export class PinLayer {
   set(pins: readonly MapPin[]): void {
     const canCluster = (pin: MapPin): boolean => pin.category !== undefined && pin.number === undefined;
     this.loose = pins.filter((pin) => !canCluster(pin));
-    this.clustered = pins.filter(canCluster);
     const stages = pins.filter((pin) => pin.number !== undefined);
     this.route.setLatLngs(stages.sort((a, b) => Number(a.number) - Number(b.number)));
     const options = { radius: CLUSTER_PIXELS, extent: 256, maxZoom: this.map.getMaxZoom() };
     this.clusters = new Supercluster<MapPin, object>(options).load(
-      this.clustered.map((pin) => ({
+      pins.filter(canCluster).map((pin) => ({
         type: 'Feature',
         properties: pin,
         geometry: { type: 'Point', coordinates: [pin.lng, pin.lat] },
@@ -79,7 +77,9 @@ export class PinLayer {
         const splitsAt = clusters.getClusterExpansionZoom(id);
         const onPress = setup.still ? undefined : () => void map.setView(at, Math.min(splitsAt, map.getMaxZoom()));
         const label = setup.texts.cluster.replace('#', String(count));
-        wanted.set(JSON.stringify([at, count, splitsAt]), () => clusterMarker(at, count, label, onPress));
+        const selected = this.holdsSelection(clusters, id);
+        const key = JSON.stringify([at, count, splitsAt, selected]);
+        wanted.set(key, () => clusterMarker(at, count, label, { selected, onPress }));
         taken.push(map.project(at));
       }
     }
@@ -89,10 +89,13 @@ export class PinLayer {
       const twins = this.loose.slice(0, index).filter(({ lat, lng }) => lat === pin.lat && lng === pin.lng);
       addPin(pin, this.fanOut(pin, twins.length));
     });
-    const selected = zoom < map.getMaxZoom() && this.clustered.find((pin) => pin.id === this.selectedId);
-    if (selected) addPin(selected, selected);
     this.markers.show(wanted);
     return taken;
+  }
+
+  private holdsSelection(clusters: Clusters, clusterId: number): boolean {
+    if (this.selectedId === undefined) return false;
+    return clusters.getLeaves(clusterId, Infinity).some((leaf) => leaf.properties.id === this.selectedId);
   }
 
   /** The nth place on a spiral, for pins that no zoom would part. */

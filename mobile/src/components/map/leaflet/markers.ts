@@ -27,8 +27,9 @@ export function pinMarker(pin: MapPin, at: Point, { accent, selected, onPress }:
   return labelledMarker(at, disc, pin.label, selected ? Z_INDEX.selected : level, onPress);
 }
 
-export function clusterMarker(at: Point, count: number, label: string, onPress?: () => void): L.Marker {
+export function clusterMarker(at: Point, count: number, label: string, { selected, onPress }: PinLook): L.Marker {
   const disc = L.DomUtil.create('span', 'map-disc map-cluster');
+  disc.classList.toggle('map-selected', selected);
   disc.textContent = String(count);
   return labelledMarker(at, disc, label, Z_INDEX.pin, onPress);
 }

@@ -24,10 +24,22 @@ const LINK_PAIRS = [
 ].map((pattern) => new RegExp(pattern, 'i'));
 
 /** Reads decimal degrees, degrees and minutes (and seconds), or a maps link. Null when it holds no position. */
-export function parsePastedPoint(text: string): Point | null {
+export function parseCoordinates(text: string): Point | null {
   if (text.length > LONGEST_TEXT) return null;
   const point = /https?:\/\/|geo:/i.test(text) ? fromLink(text) : fromAngles(plainMarks(text));
   return point && Math.abs(point.lat) <= 90 && Math.abs(point.lng) <= 180 ? point : null;
+}
+
+/** People drop the minus signs or swap two bare numbers. If undoing that lands in the Delta, it is what they meant. */
+export function parsePastedPoint(text: string): Point | null {
+  const point = parseCoordinates(text);
+  if (!point || /[a-z]/i.test(text)) return point;
+  const [a, b] = [-Math.abs(point.lat), -Math.abs(point.lng)];
+  const readings = [
+    { lat: a, lng: b },
+    { lat: b, lng: a },
+  ];
+  return readings.find(isInDelta) ?? point;
 }
 
 /** To about a metre, in the form that every maps app reads. */
@@ -61,7 +73,7 @@ function fromAngles(text: string): Point | null {
   if (!groups) return null;
   const { a = '', b = '', signA = '', signB = '' } = groups;
   const [first, second] = [degreesOf(a, signA), degreesOf(b, signB)];
-  if (!lettered) return likeliestReading(first, second);
+  if (!lettered) return { lat: first, lng: second };
   const startsWithLatitude = /[NS]/.test(signA);
   if (startsWithLatitude === /[NS]/.test(signB)) return null;
   return startsWithLatitude ? { lat: first, lng: second } : { lat: second, lng: first };
@@ -71,14 +83,4 @@ function degreesOf(angle: string, sign: string): number {
   const [degrees = NaN, minutes = 0, seconds = 0] = (angle.replace(/,/g, '.').match(/[\d.]+/g) ?? []).map(Number);
   if (minutes >= 60 || seconds >= 60 || (seconds > 0 && !Number.isInteger(minutes))) return NaN;
   return (degrees + minutes / 60 + seconds / 3600) * (/[-SWO]/.test(sign) ? -1 : 1);
-}
-
-/** People drop the minus signs or swap the two numbers. If undoing that lands in the Delta, it is what they meant. */
-function likeliestReading(first: number, second: number): Point {
-  const [a, b] = [-Math.abs(first), -Math.abs(second)];
-  const readings = [
-    { lat: a, lng: b },
-    { lat: b, lng: a },
-  ];
-  return readings.find(isInDelta) ?? { lat: first, lng: second };
 }
