@@ -1,7 +1,10 @@
+import { lazy } from 'react';
 import type { ScreenTable } from '../../navigation/screenTable';
 
 export type PlacesParams = {
   Places: { category?: string; openNow?: 'true'; river?: string } | undefined;
 };
 
-export const placesScreens: ScreenTable<PlacesParams> = {};
+export const placesScreens: ScreenTable<PlacesParams> = {
+  Places: { path: 'places', access: 'public', component: lazy(() => import('./PlacesScreen')) },
+};
