@@ -11,6 +11,10 @@ export default {
     request: async ({ owner }) => [`/businesses/${(await owner.post('/businesses', businessInput())).id}`],
   },
   createBusiness: { expected: [401, 201, 201, 201], request: () => ['/businesses', businessInput()] },
+  addOwnerlessBusiness: {
+    expected: [401, 403, 403, 201],
+    request: () => ['/businesses/ownerless', businessInput({ phone: null })],
+  },
   updateBusiness: {
     expected: [401, 200, 403, 403],
     request: async (people) => [await approvedPath(people), { zone: 'Rincón' }],

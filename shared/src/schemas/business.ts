@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { WEEKDAYS } from '../rules/hours';
+import { MAX_SPANS_A_DAY } from '../rules/schedules';
 import { CATEGORIES, SECTIONS } from '../rules/sections';
 import { clockTimeSchema, idSchema, instantSchema, latitudeSchema, longitudeSchema, photoUrlSchema } from './common';
 import { CONTACT_REQUIRED, contactFields, hasContact, optionalField, requiredTextField, textField } from './fields';
@@ -22,7 +23,9 @@ export type Amenities = z.infer<typeof amenitiesSchema>;
 
 const hoursSchema = z.partialRecord(
   z.enum(WEEKDAYS),
-  z.array(z.tuple([clockTimeSchema, z.union([clockTimeSchema, z.literal('24:00')], 'invalid_time')])).max(4),
+  z
+    .array(z.tuple([clockTimeSchema, z.union([clockTimeSchema, z.literal('24:00')], 'invalid_time')]))
+    .max(MAX_SPANS_A_DAY),
 );
 
 /** What everyone sees of an approved business. */

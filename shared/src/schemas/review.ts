@@ -32,7 +32,7 @@ export const reviewSchema = z.object({
 export type Review = z.infer<typeof reviewSchema>;
 
 export const reviewInputSchema = z.object({
-  stars: z.number().int().min(1).max(5),
+  stars: z.number().int().min(1, 'stars_required').max(5, 'stars_required'),
   comment: optionalField(textField(MAX_COMMENT_LENGTH)),
 });
 export type ReviewInput = z.output<typeof reviewInputSchema>;

@@ -1,13 +1,36 @@
+import { lazy } from 'react';
 import type { ScreenTable } from '../../navigation/screenTable';
+import DirectoryScreen from './DirectoryScreen';
 
 export type DirectoryParams = {
   Directory: { category?: string } | undefined;
   Business: { id: string };
-  BusinessEditor: { id?: string; ownerless?: 'true' } | undefined;
+  /** Without `id`, a new business. `ownerless` is for moderators. */
+  BusinessEditor: { id?: string; category?: string; ownerless?: 'true' } | undefined;
+  FleetEditor: { businessId: string; id?: string };
+  Reviews: { id: string };
   ReviewForm: { businessId: string };
   Rentals: undefined;
   MyBusinesses: undefined;
   MyReviews: undefined;
 };
 
-export const directoryScreens: ScreenTable<DirectoryParams> = {};
+export const directoryScreens: ScreenTable<DirectoryParams> = {
+  Directory: { path: 'directory', access: 'public', component: DirectoryScreen },
+  Business: { path: 'business/:id', access: 'public', component: lazy(() => import('./BusinessScreen')) },
+  BusinessEditor: { path: 'business-editor', access: 'user', component: lazy(() => import('./BusinessEditorScreen')) },
+  FleetEditor: {
+    path: 'business/:businessId/fleet',
+    access: 'user',
+    component: lazy(() => import('./FleetEditorScreen')),
+  },
+  Reviews: { path: 'business/:id/reviews', access: 'public', component: lazy(() => import('./ReviewsScreen')) },
+  ReviewForm: {
+    path: 'business/:businessId/review',
+    access: 'user',
+    component: lazy(() => import('./ReviewFormScreen')),
+  },
+  Rentals: { path: 'rentals', access: 'public', component: lazy(() => import('./RentalsScreen')) },
+  MyBusinesses: { path: 'my-businesses', access: 'user', component: lazy(() => import('./MyBusinessesScreen')) },
+  MyReviews: { path: 'my-reviews', access: 'user', component: lazy(() => import('./MyReviewsScreen')) },
+};
