@@ -137,7 +137,9 @@ describe('a fleet', () => {
   test('keeps to its limit under simultaneous additions', async () => {
     const { owner, path, fleet } = await aCompany();
 
-    const replies = await Promise.all(Array.from({ length: MAX_FLEET_SIZE + 1 }, () => owner.send('POST', path, KAYAK)));
+    const replies = await Promise.all(
+      Array.from({ length: MAX_FLEET_SIZE + 1 }, () => owner.send('POST', path, KAYAK)),
+    );
 
     expect(replies.flatMap(({ body }) => body.error?.code ?? [])).toEqual(['fleet_full']);
     expect(await fleet()).toHaveLength(MAX_FLEET_SIZE);

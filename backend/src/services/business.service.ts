@@ -16,6 +16,7 @@ import { changeBusiness, findBusiness, insertBusinesses, removeBusiness } from '
 import { createOnce } from './createOnce';
 import { assertRoomFor } from './limits';
 import { logAction } from './log.service';
+import { notifyModerators } from './notification.service';
 import { mapPage, pageOfRecords } from './pageOfRecords';
 import { claimPhotos } from './photo.service';
 import { noteView } from './views.service';
@@ -49,6 +50,7 @@ export async function registerBusiness(
       await claimPhotos(user.id, { field: 'photoUrls', urls: input.photoUrls, use: 'public' });
       await takeRole(tx, user.id, 'business');
       const [created] = await insertBusinesses(tx, [{ ...input, ownerId: user.id, status: 'pending', requestKey }]);
+      tx.afterCommit(notifyModerators);
       return created as BusinessRecord;
     }),
   );
@@ -81,6 +83,7 @@ export function editBusiness(user: User, id: string, changes: Record<string, unk
     });
     await claimPhotos(user.id, { field: 'photoUrls', urls: input.photoUrls, held: current.photoUrls, use: 'public' });
     if (current.status === 'approved') await logRenaming(tx, user, current, input);
+    if (current.status === 'rejected') tx.afterCommit(notifyModerators);
     if (current.ownerId === null) await logChange(tx, user, current, 'correct_business');
     const record = await changeBusiness(tx, id, {
       ...input,

@@ -53,7 +53,7 @@ export function BusinessFields({ id }: { id: string | undefined }): ReactElement
           label={t('businessEditor.pin')}
           value={pin.value}
           onChange={pin.onChange}
-          error={pinError && 'pin_required'}
+          error={pinError && 'pin_missing'}
         />
       </Section>
 

@@ -7,16 +7,18 @@ import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
 import { STAR_VALUES } from './Stars';
 
+const MEANINGS = ['awful', 'poor', 'fair', 'good', 'excellent'] as const;
+
 /** Its form value is the number of stars, 0 until one is tapped. */
 export function StarsField({ name, label }: { name: string; label: string }): ReactElement {
   const { t } = useTranslation();
   const { value, onChange, error } = useFormField<number>(name);
-  const chosen = STAR_VALUES.find((stars) => stars === value);
+  const meaning = MEANINGS[value - 1];
   return (
     <FieldFrame
       label={label}
       error={error}
-      hint={t(chosen ? `reviews.meaning.${chosen}` : 'errors.stars_required')}
+      hint={meaning ? t(`reviews.meaning.${meaning}`) : t('errors.stars_required')}
       className="items-center"
     >
       <View role="radiogroup" aria-label={label} className="flex-row">

@@ -108,7 +108,7 @@ const es = {
     count_other: '{{count}} reseñas',
     stars_one: '{{count}} estrella',
     stars_other: '{{count}} estrellas',
-    meaning: { 1: 'Muy malo', 2: 'Malo', 3: 'Regular', 4: 'Muy bueno', 5: 'Excelente' },
+    meaning: { awful: 'Muy malo', poor: 'Malo', fair: 'Regular', good: 'Muy bueno', excellent: 'Excelente' },
     sort: { newest: 'Recientes', best: 'Mejores', worst: 'Peores' },
     edited: 'editada',
     hidden: 'Oculta',
@@ -146,7 +146,7 @@ const es = {
   },
   errors: {
     own_business: 'No podés reseñar tu propio negocio.',
-    pin_required: 'Marcá el punto en el mapa.',
+    pin_missing: 'Marcá el punto en el mapa.',
     stars_required: 'Elegí de 1 a 5 estrellas.',
   },
 };
@@ -262,7 +262,7 @@ const en: typeof es = {
     count_other: '{{count}} reviews',
     stars_one: '{{count}} star',
     stars_other: '{{count}} stars',
-    meaning: { 1: 'Very poor', 2: 'Poor', 3: 'Fair', 4: 'Very good', 5: 'Excellent' },
+    meaning: { awful: 'Very poor', poor: 'Poor', fair: 'Fair', good: 'Very good', excellent: 'Excellent' },
     sort: { newest: 'Newest', best: 'Best', worst: 'Worst' },
     edited: 'edited',
     hidden: 'Hidden',
@@ -300,7 +300,7 @@ const en: typeof es = {
   },
   errors: {
     own_business: "You can't review your own business.",
-    pin_required: 'Mark the spot on the map.',
+    pin_missing: 'Mark the spot on the map.',
     stars_required: 'Choose from 1 to 5 stars.',
   },
 };

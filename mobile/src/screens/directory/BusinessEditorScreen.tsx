@@ -61,7 +61,7 @@ function BusinessForm({ business, category, isOwnerless }: FormProps): ReactElem
     schema: isOwnerless ? ownerlessBusinessInputSchema : businessInputSchema,
     draftName: `business.${business?.id ?? (isOwnerless ? 'ownerless' : 'new')}`,
     initialValues: { ...businessValues(business ?? { category }), photos: formPhotos(business?.photoUrls ?? []) },
-    toInput: businessInput,
+    toInput: (values) => businessInput(values),
     async onSubmit(input, { idempotencyKey, values: { photos } }) {
       const body = { ...input, photoUrls: await uploadedUrls(photos) };
       if (business) {

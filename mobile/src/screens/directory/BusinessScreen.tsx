@@ -1,7 +1,7 @@
 import { hasContact } from '@delta/shared/schemas/fields';
 import { useNavigation } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { BusinessActions } from '../../components/business/BusinessActions';
@@ -32,7 +32,7 @@ export default function BusinessScreen({ route }: ScreenProps<DirectoryParams['B
   const { id } = route.params;
   const detail = useBusinessDetail(id);
   const { data: business, published, isOwner, canEdit } = detail;
-  useRecordVisit(useMemo(() => published && { type: 'business', business: published }, [published]));
+  useRecordVisit(published && { type: 'business', business: published });
 
   if (!business) {
     return (
@@ -67,7 +67,7 @@ export default function BusinessScreen({ route }: ScreenProps<DirectoryParams['B
       <LocationSection business={business} />
       {published && <NearbyPlaces business={published} />}
       {published && !isOwner && (
-        <View className="flex-row flex-wrap justify-center gap-2">
+        <View className="gap-2">
           {!published.hasOwner && <ClaimButton businessId={id} />}
           <ReportButton targetType="business" targetId={id} />
         </View>

@@ -53,7 +53,7 @@ function FleetForm({ business, item }: { business: BusinessDetail; item: FleetIt
       priceHalfDay: typedNumber(item?.priceHalfDay, format),
       priceDay: typedNumber(item?.priceDay, format),
       currency: (item ?? business.fleet.at(-1))?.currency ?? 'ARS',
-      photos: formPhotos(item?.photoUrl ? [item.photoUrl] : []),
+      photos: formPhotos([item?.photoUrl]),
     },
     async onSubmit(input, { idempotencyKey, values: { photos } }) {
       const [photoUrl = null] = await uploadedUrls(photos);
