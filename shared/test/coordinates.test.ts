@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { decimalDegrees, parseCoordinates, parsePastedPoint } from '../src/rules/coordinates';
+import { decimalDegrees, parseCoordinates } from '../src/rules/coordinates';
+import { parsePastedPoint } from '../src/rules/pastedPoint';
 import { DELTA_REGION, distanceKm } from '../src/rules/geo';
 
 const TIGRE = { lat: -34.4167, lng: -58.5833 };

@@ -1,4 +1,4 @@
-import { isInDelta, type Point } from './geo';
+import type { Point } from './geo';
 
 const LONGEST_TEXT = 4000;
 
@@ -28,18 +28,6 @@ export function parseCoordinates(text: string): Point | null {
   if (text.length > LONGEST_TEXT) return null;
   const point = /https?:\/\/|geo:/i.test(text) ? fromLink(text) : fromAngles(plainMarks(text));
   return point && Math.abs(point.lat) <= 90 && Math.abs(point.lng) <= 180 ? point : null;
-}
-
-/** People drop the minus signs or swap two bare numbers. If undoing that lands in the Delta, it is what they meant. */
-export function parsePastedPoint(text: string): Point | null {
-  const point = parseCoordinates(text);
-  if (!point || /[a-z]/i.test(text)) return point;
-  const [a, b] = [-Math.abs(point.lat), -Math.abs(point.lng)];
-  const readings = [
-    { lat: a, lng: b },
-    { lat: b, lng: a },
-  ];
-  return readings.find(isInDelta) ?? point;
 }
 
 /** To about a metre, in the form that every maps app reads. */

@@ -1,5 +1,6 @@
 import { isInDelta, type Point } from '@delta/shared/rules/geo';
-import { decimalDegrees, parsePastedPoint } from '@delta/shared/rules/coordinates';
+import { decimalDegrees } from '@delta/shared/rules/coordinates';
+import { parsePastedPoint } from '@delta/shared/rules/pastedPoint';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactElement } from 'react';
