@@ -6,3 +6,6 @@ export async function saveFile(name: string, text: string, mimeType: string): Pr
   Object.assign(document.createElement('a'), { href, download: name }).click();
   setTimeout(() => URL.revokeObjectURL(href), KEPT_MS);
 }
+
+/** A download leaves no copy with the app. */
+export async function eraseSavedFiles(): Promise<void> {}
