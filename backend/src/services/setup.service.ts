@@ -8,6 +8,7 @@ import { inTransaction, type Transaction } from '../database/transaction';
 import { isDuplicateKey } from '../models/defineModel';
 import { MetaModel } from '../models/meta.model';
 import { insertBusinesses } from './businessStore.service';
+import { addConfirmedContacts } from './emergency.service';
 
 /** Raise it, with a migration, whenever stored records change shape. */
 export const FORMAT_VERSION = 1;
@@ -37,6 +38,7 @@ async function addStarterData(tx: Transaction): Promise<void> {
     { _id: 'database', formatVersion: FORMAT_VERSION, catalogEpoch: newCatalogEpoch(), catalogCounter: 0 },
     { session: tx.session },
   );
+  await addConfirmedContacts(tx);
   if (!settings().STARTER_PLACES) return;
   const places = starterPlaces.features.map(({ properties, geometry }) => {
     const [lng, lat] = geometry.coordinates;
