@@ -37,6 +37,7 @@ interface AnyInput {
 const SLOW_MS = 4000;
 const TIMEOUT_MS = 30_000;
 const TRANSFER_TIMEOUT_MS = 300_000;
+const LARGE_DOWNLOADS = ['getCatalog', 'getChart', 'exportMe'];
 
 export const http = axios.create({ baseURL: `${SERVER_URL}/api`, validateStatus: null });
 
@@ -62,7 +63,7 @@ async function call(name: RouteName, input: AnyInput = {}, options: CallOptions 
   if (options.asUser && (options.asUser !== user?.id || !token)) throw new RequestError('sign_in_required', 401);
 
   // Large transfers take long on any link, so only small requests can show that the server is slow.
-  const isTransfer = Boolean(route.upload) || name === 'getCatalog';
+  const isTransfer = Boolean(route.upload) || LARGE_DOWNLOADS.includes(name);
   const slowTimer = isTransfer ? undefined : setTimeout(() => setOffline(true), SLOW_MS);
   const response = await http
     .request({ ...requestFor(route, input, options, token), timeout: isTransfer ? TRANSFER_TIMEOUT_MS : TIMEOUT_MS })

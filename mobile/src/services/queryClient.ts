@@ -4,6 +4,7 @@ import { QueryClient, type InfiniteData, type Query } from '@tanstack/react-quer
 import * as z from 'zod';
 import { accountKey, bulkRows } from '../store/rows';
 import { watchAccount } from '../store/session.store';
+import { isNotFound } from './RequestError';
 
 /** A query's key is `[route name, input, 'one' | 'pages']`. */
 export type QueryShape = 'one' | 'pages';
@@ -35,7 +36,10 @@ watchAccount((userId) => {
 });
 
 queryClient.getQueryCache().subscribe((event) => {
-  if (event.type !== 'updated' || event.action.type !== 'success' || event.action.manual) return;
+  if (event.type !== 'updated') return;
+  const { action } = event;
+  const isNews = action.type === 'success' ? !action.manual : action.type === 'error' && isNotFound(action.error);
+  if (!isNews) return;
   clearTimeout(storeTimer);
   storeTimer = setTimeout(storeQueries, STORE_DELAY_MS);
 });
@@ -58,7 +62,8 @@ function storeQueries(): void {
     queryKey[2] === 'pages' ? (state.data as InfiniteData<unknown>).pages[0] : state.data;
   const newest = queryClient
     .getQueryCache()
-    .findAll({ predicate: ({ state }) => state.data !== undefined })
+    // A record that the server says is gone must not come back after a restart with no signal.
+    .findAll({ predicate: ({ state }) => state.data !== undefined && !isNotFound(state.error) })
     .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt);
   for (const query of newest.splice(STORED_QUERIES)) {
     if (!query.isActive()) queryClient.getQueryCache().remove(query);

@@ -10,11 +10,13 @@ import { coalesce } from './coalesce';
 import { retryDeletion } from './deletion.service';
 import { syncDocuments } from './documents.service';
 import { refreshEmergencyContacts } from './emergency.service';
+import { keepInstalled } from './installation.service';
 import { checkLocation } from './location.service';
+import { followOtherTabs } from './otherTabs';
 import { refreshAccount } from './preferences.service';
 import { queryClient } from './queryClient';
 import { SERVER_URL } from './serverAddress';
-import { syncRecords } from './sync.service';
+import { hasEditsToSend, syncRecords } from './sync.service';
 
 const OFFLINE_RETRY_MS = 8000;
 
@@ -31,12 +33,17 @@ const REFRESHERS = [
   refreshChart,
   refreshAccount,
   refreshServerConfig,
+  keepInstalled,
 ];
+
+/** True from a failed request until the next catch-up, even if another request has cleared the banner since. */
+let isBehind = false;
 
 /** Asks the server whether it is there and, if so, sends what waits and refreshes what is stored. */
 export const catchUp = coalesce(async () => {
   const asked = Date.now();
   const health = await api.health().catch(() => undefined);
+  isBehind = !health;
   if (!health) return;
   const at = Date.now();
   await lastContact.update(() => ({ at, clockOffsetMs: Math.round(Date.parse(health.time) - (asked + at) / 2) }));
@@ -50,9 +57,12 @@ export function startBackgroundWork(): () => void {
   NetInfo.configure({ reachabilityUrl: `${SERVER_URL}/api/health`, reachabilityShouldRun: () => false });
   const resume = (): void => void Promise.all([catchUp(), checkLocation()]);
   resume();
-  const retries = setInterval(() => useConnection.getState().offline && void catchUp(), OFFLINE_RETRY_MS);
+  void keepInstalled();
+  const retries = setInterval(() => (isBehind ? void catchUp() : sendWhatWaits()), OFFLINE_RETRY_MS);
   const foreground = AppState.addEventListener('change', (state) => state === 'active' && resume());
   const stops = [
+    followOtherTabs(),
+    useConnection.subscribe(({ offline }) => (offline ? (isBehind = true) : sendWhatWaits())),
     NetInfo.addEventListener(() => void catchUp()),
     useSession.subscribe((now, before) => before.loaded && now.token && now.token !== before.token && void catchUp()),
     onWrite(
@@ -64,6 +74,10 @@ export function startBackgroundWork(): () => void {
     foreground.remove();
     for (const stop of stops) stop();
   };
+}
+
+function sendWhatWaits(): void {
+  if (hasEditsToSend()) void syncRecords();
 }
 
 async function refreshServerConfig(): Promise<void> {

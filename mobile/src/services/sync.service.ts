@@ -1,9 +1,10 @@
 import type { SyncedKind } from '@delta/shared/rules/sync';
+import { checkInput } from '@delta/shared/schemas/fieldErrors';
 import { create } from 'zustand';
 import { serverNow } from '../store/connection.store';
 import { accountKey, rows } from '../store/rows';
 import { watchAccount } from '../store/session.store';
-import { SyncedRecords, type Contents, type SyncedState } from '../store/SyncedRecords';
+import { CONTENT_SCHEMAS, SyncedRecords, type Contents, type SyncedState } from '../store/SyncedRecords';
 import { coalesce } from './coalesce';
 import { newId } from './ids';
 import { RequestError } from './RequestError';
@@ -42,6 +43,9 @@ export async function writeRecord<Kind extends SyncedKind>(
   content: Contents[Kind] | null,
 ): Promise<void> {
   if (!records) throw new RequestError('sign_in_required', 401);
+  // Stored rows are checked when they are read, so an invalid one would vanish at the next start.
+  const checked = content && checkInput(CONTENT_SCHEMAS[kind], content);
+  if (checked && !checked.ok) throw new RequestError('invalid_fields', 422, checked.fields);
   try {
     await records.write(kind, id, content);
   } catch {
@@ -52,3 +56,8 @@ export async function writeRecord<Kind extends SyncedKind>(
 }
 
 export const waitingEditCount = (): number => records?.waitingCount() ?? 0;
+
+/** Refused edits wait too, but for their author rather than for signal. */
+export const hasEditsToSend = (): boolean => records?.hasEditsToSend() ?? false;
+
+export const noticeStoredChange = async (key: string): Promise<void> => records?.noticeChange(key);

@@ -1,15 +1,15 @@
 import type { SyncedKind } from '@delta/shared/rules/sync';
-import { boatInputSchema, type Boat } from '@delta/shared/schemas/boat';
+import type { Boat } from '@delta/shared/schemas/boat';
 import { MAX_PAGE_SIZE } from '@delta/shared/schemas/query';
 import type { Deletion } from '@delta/shared/schemas/synced';
-import { tripInputSchema, type Trip } from '@delta/shared/schemas/trip';
-import type { ServerVersion, SyncTransport } from '../store/SyncedRecords';
+import type { Trip } from '@delta/shared/schemas/trip';
+import { CONTENT_SCHEMAS, type ServerVersion, type SyncTransport } from '../store/SyncedRecords';
 import { api } from './api';
 import { RequestError } from './RequestError';
 
 const CALLS = {
-  trips: { list: api.listTrips, put: api.putTrip, remove: api.deleteTrip, content: tripInputSchema },
-  boats: { list: api.listBoats, put: api.putBoat, remove: api.deleteBoat, content: boatInputSchema },
+  trips: { list: api.listTrips, put: api.putTrip, remove: api.deleteTrip },
+  boats: { list: api.listBoats, put: api.putBoat, remove: api.deleteBoat },
 };
 
 /** Statuses that sending the same edit again would not change. */
@@ -25,6 +25,7 @@ export function syncTransport(asUser: string): SyncTransport {
           : await remove({ params: { id }, query: { editedAt, editId } }, { asUser });
         return toServerVersion(kind, winner);
       } catch (error) {
+        if (error instanceof RequestError && error.status === 500) return 'later';
         if (!(error instanceof RequestError && FINAL_STATUSES.includes(error.status ?? 0))) throw error;
         return { refusal: { code: error.code, fields: error.fields } };
       }
@@ -45,5 +46,5 @@ export function syncTransport(asUser: string): SyncTransport {
 
 function toServerVersion(kind: SyncedKind, version: Trip | Boat | Deletion): ServerVersion {
   const { id, editedAt, editId } = version;
-  return { id, editedAt, editId, content: 'deleted' in version ? null : CALLS[kind].content.parse(version) };
+  return { id, editedAt, editId, content: 'deleted' in version ? null : CONTENT_SCHEMAS[kind].parse(version) };
 }

@@ -28,6 +28,24 @@ export function editTime(now: number, edited: Stamp | null | undefined): string 
   return new Date(edited ? Math.max(now, Date.parse(edited.editedAt) + 1) : now).toISOString();
 }
 
+/** An edit that replaces an unacknowledged one continues its series: `<first id>_<count>_<random>`. */
+export function nextEditId(randomId: string, unacknowledged: Stamp | undefined): string {
+  if (!unacknowledged) return randomId;
+  const { series, count } = placeInSeries(unacknowledged.editId);
+  return `${series}_${count + 1}_${randomId.slice(0, 8)}`;
+}
+
+function placeInSeries(editId: string): { series: string; count: number } {
+  const [, series = editId, count = 0] = /^([^_]+)_(\d+)_[^_]+$/.exec(editId) ?? [];
+  return { series, count: Number(count) };
+}
+
+/** Capping hides the order of stamps. The series still shows that a delayed edit was replaced. */
+function replaces(editId: string, otherId: string): boolean {
+  const [edit, other] = [placeInSeries(editId), placeInSeries(otherId)];
+  return edit.series === other.series && edit.count > other.count;
+}
+
 /** The history after an edit arrives, or null if the edit loses and changes nothing. */
 export function acceptEdit(
   kind: SyncedKind,
@@ -39,7 +57,8 @@ export function acceptEdit(
   if (current?.deleted && kind === 'boats') return null;
   const cappedEdits = current?.cappedEdits ?? [];
   const { editId, deleted } = edit;
-  if (current?.editId === editId || cappedEdits.some((capped) => capped.editId === editId)) return null;
+  const isSpent = cappedEdits.some((capped) => capped.editId === editId || replaces(capped.editId, editId));
+  if (current?.editId === editId || isSpent) return null;
 
   if (Date.parse(edit.editedAt) > now + FUTURE_TOLERANCE_MS) {
     const capped = { editId, editedAt: editTime(now, current) };
