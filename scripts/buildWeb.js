@@ -16,12 +16,37 @@ export function buildWeb() {
     await run('expo export --platform web --output-dir dist/web', { cwd: 'mobile', env: EXPO_ENV });
     rmSync(webDir, { recursive: true, force: true });
     cpSync(path.join(root, 'mobile/dist/web'), webDir, { recursive: true });
+    await writeServiceWorker();
     await Promise.all(
       filesUnder(webDir)
         .filter((file) => /\.(js|css|ttf|svg)$/.test(file))
         .map(precompress),
     );
   });
+}
+
+/**
+ * Stores every file of the build, lazy screens and fonts included, and nothing else: replies from the API never
+ * enter its cache. A new release waits until the app lets it in (services/installation.service.web.ts).
+ */
+async function writeServiceWorker() {
+  // Imported here because a fresh clone loads this file before its packages are installed.
+  const { generateSW } = await import('workbox-build');
+  const { warnings } = await generateSW({
+    swDest: path.join(webDir, 'sw.js'),
+    globDirectory: webDir,
+    globPatterns: ['**/*'],
+    // The default leaves out node_modules, which is in the path of the exported fonts.
+    globIgnores: ['metadata.json'],
+    dontCacheBustURLsMatching: /[.-][0-9a-f]{32}[.@]/,
+    maximumFileSizeToCacheInBytes: 16 * 1024 * 1024,
+    navigateFallback: '/index.html',
+    navigateFallbackDenylist: [/^\/api\//],
+    clientsClaim: true,
+    inlineWorkboxRuntime: true,
+    sourcemap: false,
+  });
+  if (warnings.length) throw new Error(`The app would not be whole offline: ${warnings.join(' ')}`);
 }
 
 /** Browsers ask for Brotli only over HTTPS and on localhost, so there is a gzip copy too. */

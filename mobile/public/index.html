@@ -8,6 +8,9 @@
     />
     <title>Delta Náutico</title>
     <link rel="icon" href="/icon.svg" type="image/svg+xml" />
+    <link rel="apple-touch-icon" href="/icon-192.png" />
+    <link rel="manifest" href="/manifest.webmanifest" />
+    <meta name="theme-color" content="#0B4F9C" />
     <style>
       html,
       body,
