@@ -1,15 +1,15 @@
-import Phone from 'lucide-react-native/icons/phone';
-import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/ui/Button';
-import { Screen } from '../../components/ui/Screen';
-import { callPhone } from '../../services/contact.service';
+import { Keyboard } from 'react-native';
+import { EmergencySheet } from '../../components/emergency/EmergencySheet';
+import { useGoBack } from '../../hooks/useGoBack';
 
 export default function EmergencyScreen(): ReactElement {
   const { t } = useTranslation();
-  return (
-    <Screen title={t('emergency.title')} subtitle={t('emergency.subtitle')}>
-      <Button icon={Phone} label={`${t('emergency.coastGuard')} · 106`} onPress={() => callPhone('106')} />
-    </Screen>
-  );
+  const navigation = useNavigation();
+  useEffect(() => navigation.setOptions({ title: t('emergency.title') }), [navigation, t]);
+  // Opened from a form, its keyboard would cover the position.
+  useEffect(() => Keyboard.dismiss(), []);
+  return <EmergencySheet onClose={useGoBack()} />;
 }

@@ -1,5 +1,6 @@
-import EmergencyScreen from './EmergencyScreen';
+import { lazy } from 'react';
 import type { ScreenTable } from '../../navigation/screenTable';
+import EmergencyScreen from './EmergencyScreen';
 
 export type EmergencyParams = {
   Emergency: undefined;
@@ -7,5 +8,11 @@ export type EmergencyParams = {
 };
 
 export const emergencyScreens: ScreenTable<EmergencyParams> = {
+  // Never lazy: it must open with no download.
   Emergency: { path: 'emergency', access: 'public', component: EmergencyScreen, waitsForNothing: true },
+  EmergencyContacts: {
+    path: 'moderation/emergency-contacts',
+    access: 'moderator',
+    component: lazy(() => import('./EmergencyContactsScreen')),
+  },
 };
