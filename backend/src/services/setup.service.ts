@@ -21,6 +21,7 @@ export async function setUpDatabase(): Promise<void> {
   if (meta && meta.formatVersion > FORMAT_VERSION) {
     throw new OperatorError('This data was written by a newer release of Delta Náutico; upgrade to open it.');
   }
+  if (meta?.restoreUnfinished) throw new OperatorError('A restore into this database was cut short; run it again.');
   await Promise.all(
     Object.values(mongoose.models).map(async (model) => {
       await model.createCollection();

@@ -4,6 +4,7 @@ import { lastContact, useConnection } from '../store/connection.store';
 import { serverConfig } from '../store/serverConfig.store';
 import { useSession } from '../store/session.store';
 import { api, onWrite } from './api';
+import { syncBoatPhotos } from './boats.service';
 import { refreshCatalog } from './catalog.service';
 import { refreshChart } from './chart.service';
 import { coalesce } from './coalesce';
@@ -27,6 +28,7 @@ const PRIVATE_WRITES = /^(signIn|signUp|signOut|uploadPhoto|(put|delete)(Trip|Bo
 const REFRESHERS = [
   retryDeletion,
   syncRecords,
+  syncBoatPhotos,
   syncDocuments,
   refreshEmergencyContacts,
   refreshCatalog,

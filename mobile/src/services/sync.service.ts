@@ -12,7 +12,11 @@ import { syncTransport } from './syncTransport';
 
 const NO_RECORDS = { trips: {}, boats: {} };
 
+/** Editors save each keystroke on the device. The server hears of them when the typing pauses. */
+const TYPING_PAUSE_MS = 800;
+
 let records: SyncedRecords | undefined;
+let typingPause: ReturnType<typeof setTimeout> | undefined;
 
 /** The signed-in account's trips and boats. */
 export const useSyncedState = create<SyncedState>(() => ({ ...NO_RECORDS, loaded: false }));
@@ -51,7 +55,8 @@ export async function writeRecord<Kind extends SyncedKind>(
   } catch {
     throw new RequestError('storage_full');
   } finally {
-    void syncRecords();
+    clearTimeout(typingPause);
+    typingPause = setTimeout(syncRecords, TYPING_PAUSE_MS);
   }
 }
 
