@@ -14,7 +14,8 @@ export function moderate(moderatorId: string, target: Target, decision: Decision
     const { session } = tx;
     const subject = await findSubject(tx, target);
     const reports = await ReportModel.find(reportsOn(target)).session(session).lean();
-    const status = statusAfter(targetType, { ...subject, isReported: reports.some(isOpen) }, action);
+    const isReported = subject.hiddenByReports || reports.some(isOpen);
+    const status = statusAfter(targetType, { ...subject, isReported }, action);
     if (!status) {
       throw new ApiError(409, 'illegal_transition', `"${action}" does not apply to this ${subject.status} item.`);
     }

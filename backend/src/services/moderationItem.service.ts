@@ -14,36 +14,42 @@ type CommonFields = Omit<ModerationItem, 'targetType'>;
 /** An item with all that a moderator needs to decide on it, or undefined if it has just been deleted. */
 export async function describeItem(target: Target): Promise<ModerationItem | undefined> {
   const { targetType, targetId } = target;
-  const common = (status: string, authorId: string | null): Promise<CommonFields> =>
-    commonFields(target, status, authorId);
-
   if (targetType === 'business') {
     const record = await BusinessModel.findById(targetId).lean();
     if (!record) return undefined;
-    return { ...(await common(record.status, record.ownerId)), targetType, business: toManagedBusiness(record) };
+    return { ...(await commonFields(target, record, record.ownerId)), targetType, business: toManagedBusiness(record) };
   }
   if (targetType === 'listing') {
     const record = await ListingModel.findById(targetId).lean();
     if (!record) return undefined;
     const listing = toManagedListing(record, await BusinessModel.findById(record.businessId).lean());
-    return { ...(await common(record.status, record.sellerId)), targetType, listing };
+    return { ...(await commonFields(target, record, record.sellerId)), targetType, listing };
   }
   if (targetType === 'claim') {
     const record = await ClaimModel.findById(targetId).lean();
     const claimed = record && (await BusinessModel.findById(record.businessId).lean());
     if (!record || !claimed) return undefined;
     const business = toManagedBusiness(claimed);
-    return { ...(await common('pending', record.claimantId)), targetType, claim: toClaim(record), business };
+    return {
+      ...(await commonFields(target, { status: 'pending' }, record.claimantId)),
+      targetType,
+      claim: toClaim(record),
+      business,
+    };
   }
   const record = await ReviewModel.findById(targetId).lean();
   const reviewed = record && (await BusinessModel.findById(record.businessId, 'name ownerId').lean());
   const comment = targetType === 'reply' ? record?.reply : record;
   if (!record || !reviewed || !comment) return undefined;
-  const fields = await common(comment.status, targetType === 'reply' ? reviewed.ownerId : record.authorId);
+  const fields = await commonFields(target, comment, targetType === 'reply' ? reviewed.ownerId : record.authorId);
   return { ...fields, targetType, review: toReview(record), businessName: reviewed.name };
 }
 
-async function commonFields(target: Target, status: string, authorId: string | null): Promise<CommonFields> {
+async function commonFields(
+  target: Target,
+  { status, hiddenByReports }: { status: string; hiddenByReports?: boolean },
+  authorId: string | null,
+): Promise<CommonFields> {
   const { targetType, targetId } = target;
   const reports = await ReportModel.find(reportsOn(target)).sort({ _id: -1 }).lean();
   const shown = reports.slice(0, SHOWN_REPORTS).map(toReport);
@@ -52,7 +58,7 @@ async function commonFields(target: Target, status: string, authorId: string | n
     id: `${targetType}-${targetId}`,
     targetId,
     status,
-    actions: allowedActions(targetType, { status, isReported: reports.some(isOpen) }),
+    actions: allowedActions(targetType, { status, isReported: hiddenByReports || reports.some(isOpen) }),
     author: people.get(authorId) ?? null,
     reportCount: reports.length,
     reports: shown.map(({ id, reason, comment, createdAt, reporterId }) => ({

@@ -1,6 +1,7 @@
 import type { LogEntry } from '@delta/shared/schemas/moderation';
 import type { Page, PageQuery } from '@delta/shared/schemas/query';
 import { BusinessModel } from '../models/business.model';
+import { EmergencyContactModel } from '../models/emergencyContact.model';
 import { ListingModel } from '../models/listing.model';
 import { LogEntryModel } from '../models/logEntry.model';
 import { ReviewModel } from '../models/review.model';
@@ -31,12 +32,14 @@ export async function readLog(query: PageQuery): Promise<Page<LogEntry>> {
 
 async function itemNames(ids: string[]): Promise<Map<string, string | undefined>> {
   const reviews = await ReviewModel.find({ _id: { $in: ids } }, 'businessId').lean();
-  const [businesses, listings] = await Promise.all([
+  const [businesses, listings, contacts] = await Promise.all([
     BusinessModel.find({ _id: { $in: [...ids, ...reviews.map((review) => review.businessId)] } }, 'name').lean(),
     ListingModel.find({ _id: { $in: ids } }, 'title').lean(),
+    EmergencyContactModel.find({ _id: { $in: ids } }, 'label').lean(),
   ]);
   const names = new Map<string, string | undefined>(businesses.map(({ _id, name }) => [_id, name]));
   for (const { _id, title } of listings) names.set(_id, title);
+  for (const { _id, label } of contacts) names.set(_id, label);
   for (const { _id, businessId } of reviews) names.set(_id, names.get(businessId));
   return names;
 }

@@ -13,15 +13,20 @@ import { describeItem } from './moderationItem.service';
 const RANKS = { reported: 0, claimed: 1, registered: 2, imported: 3 };
 
 export async function waitingItems(query: QueueQuery): Promise<ModerationPage> {
-  const [reported, claims, pending] = await Promise.all([
+  const [reported, hiddenByReports, claims, pending] = await Promise.all([
     ReportModel.aggregate<{ _id: Target; firstId: string }>([
       { $match: { upheld: { $ne: true } } },
       { $group: { _id: { targetType: '$targetType', targetId: '$targetId' }, firstId: { $min: '$_id' } } },
     ]),
+    ListingModel.distinct('_id', { hiddenByReports: true }),
     ClaimModel.find({}, '_id').lean(),
     BusinessModel.find({ status: 'pending' }, 'ownerId').lean(),
   ]);
+  const reportedIds = new Set(reported.map(({ _id }) => _id.targetId));
   const entries: Keyed<Target>[] = [
+    ...hiddenByReports
+      .filter((id) => !reportedIds.has(id))
+      .map((id) => ({ key: [RANKS.reported, id], item: target('listing', id) })),
     ...reported.map(({ _id, firstId }) => ({ key: [RANKS.reported, firstId], item: _id })),
     ...claims.map(({ _id }) => ({ key: [RANKS.claimed, _id], item: target('claim', _id) })),
     ...pending.map(({ _id, ownerId }) => ({

@@ -25,6 +25,8 @@ export interface Subject extends Omit<Standing, 'isReported'> {
   name: string;
   /** Whether others have been able to see it, and so may report it. */
   isPublic: boolean;
+  /** Such a listing waits for a moderator even once its reporters have deleted their accounts. */
+  hiddenByReports?: boolean;
   /** The id that the log keeps, where the item's own does not outlive the decision. */
   loggedAs?: string;
   settle(verdict: Verdict): Promise<void>;
@@ -62,11 +64,13 @@ const listing: Finder = async (tx, id) => {
     statusBeforeHidden: record.statusBeforeHidden,
     authorId: record.sellerId,
     name: record.title,
+    hiddenByReports: record.hiddenByReports,
     isPublic: ['active', 'sold'].includes(record.status) && (seller?.status ?? 'approved') === 'approved',
     async settle({ action, status, overruled }) {
       const overruledIds = [...(record.overruledReporterIds ?? []), ...overruled.map((report) => report.reporterId)];
       await changeListing(tx, id, {
         status: status as ListingStatus,
+        hiddenByReports: false,
         ...(action === 'hide' && record.status !== 'hidden' && { statusBeforeHidden: record.status }),
         ...(action !== 'hide' && { reportCount: 0, overruledReporterIds: [...new Set(overruledIds)] }),
       });

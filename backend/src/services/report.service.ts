@@ -48,7 +48,7 @@ async function countAgainst(tx: Transaction, listingId: string, reports: ReportR
   const hides = status !== 'hidden' && reportsHide(reporterIds, overruledReporterIds);
   await changeListing(tx, listingId, {
     reportCount: reports.length,
-    ...(hides && { status: 'hidden', statusBeforeHidden: status }),
+    ...(hides && { status: 'hidden', statusBeforeHidden: status, hiddenByReports: true }),
   });
   if (hides) {
     await logAction(tx, {

@@ -15,11 +15,17 @@ export function LogRow({ entry }: { entry: LogEntry }): ReactElement {
   const words = (section: 'logAction' | 'type', key: string): string =>
     t(`moderation.${section}.${key}` as 'moderation.title', { defaultValue: key });
   const shown = (value: unknown): string => {
+    if (typeof value === 'boolean') return t(value ? 'moderation.active' : 'moderation.inactive');
     const category = action === 'change_category' && CATEGORIES.find((name) => name === value);
-    return category ? t(`category.${category}`) : String(value);
+    return category ? t(`category.${category}`) : String(value ?? '—');
   };
   const { from, to, reason, label, phone } = details;
-  const note = from && to ? `${shown(from)} → ${shown(to)}` : (reason ?? phone);
+  const change = (before: unknown, after: unknown): string => `${shown(before)} → ${shown(after)}`;
+  // An emergency contact's entry keeps each changed field's old value as `<field>Was`.
+  const fieldChanges = Object.keys(details).flatMap((field) =>
+    `${field}Was` in details ? change(details[`${field}Was`], details[field]) : [],
+  );
+  const note = from && to ? change(from, to) : dotted(...fieldChanges) || (reason ?? phone);
   return (
     <Card className="gap-1 p-3">
       <Text variant="caption">

@@ -1,8 +1,20 @@
+import { lazy } from 'react';
 import type { ScreenTable } from '../../navigation/screenTable';
 
 export type BoatParams = {
   MyBoat: undefined;
   BoatEditor: { id?: string } | undefined;
+  Document: { id: string };
+  DocumentEditor: { boatId: string; id?: string };
 };
 
-export const boatScreens: ScreenTable<BoatParams> = {};
+export const boatScreens: ScreenTable<BoatParams> = {
+  MyBoat: { path: 'my-boat', access: 'user', component: lazy(() => import('./MyBoatScreen')) },
+  BoatEditor: { path: 'my-boat/edit/:id?', access: 'user', component: lazy(() => import('./BoatEditorScreen')) },
+  Document: { path: 'documents/:id', access: 'user', component: lazy(() => import('./DocumentScreen')) },
+  DocumentEditor: {
+    path: 'boats/:boatId/document/:id?',
+    access: 'user',
+    component: lazy(() => import('./DocumentEditorScreen')),
+  },
+};
