@@ -29,6 +29,7 @@ export function claimBusiness(claimantId: string, businessId: string, input: Cla
     assertOwnerless(business);
     const earlier = await ClaimModel.findOne({ businessId, claimantId }).session(session).lean();
     if (earlier) return toClaim(earlier);
+    assertRoomFor('claims', await ClaimModel.countDocuments({ claimantId }).session(session));
     const record = { _id: newId(), businessId, claimantId, ...input, createdAt: new Date().toISOString() };
     await ClaimModel.insertOne(record, { session });
     tx.afterCommit(notifyModerators);

@@ -5,6 +5,7 @@ import { newId } from '../models/defineModel';
 import { isOpen, ReportModel, reportsOn, toReport, type ReportRecord } from '../models/report.model';
 import { ApiError, notFound } from './ApiError';
 import { createOnce } from './createOnce';
+import { assertRoomFor } from './limits';
 import { changeListing, findListing } from './listingStore.service';
 import { logAction } from './log.service';
 import { findSubject } from './moderationTargets';
@@ -23,6 +24,8 @@ export async function fileReport(reporterId: string, input: ReportInput, request
       // Whoever had a listing open when others' reports hid it is still heard.
       const isQueued = earlier.some(isOpen);
       if (!subject.isPublic && !isQueued) throw notFound();
+      const waiting = { reporterId, upheld: { $exists: false } };
+      assertRoomFor('reports', await ReportModel.countDocuments(waiting).session(session));
 
       const report: ReportRecord = {
         _id: newId(),
