@@ -15,10 +15,10 @@ test.runIf(process.platform === 'linux')(
     const folder = scratchFolder();
     const inFolder = (name) => path.join(folder, name);
     mkdirSync(inFolder('mongodb/bin'), { recursive: true });
-    // The archive holds a launcher for the real mongod, which keeps it small.
+    // The archive holds a launcher for the real mongod, padded to a size that the library finds believable.
     writeFileSync(
       inFolder('mongodb/bin/mongod'),
-      `#!/bin/sh\nexec "${await findMongod(process.env.MONGOD_BIN)}" "$@"\n`,
+      `#!/bin/sh\nexec "${await findMongod(process.env.MONGOD_BIN)}" "$@"\n`.padEnd(2 ** 21, '#'),
       { mode: 0o755 },
     );
     const archive = execFileSync('tar', ['-czf', '-', '-C', folder, 'mongodb']);
@@ -30,7 +30,7 @@ test.runIf(process.platform === 'linux')(
     const mirror = createServer(
       { key: readFileSync(inFolder('key.pem')), cert: readFileSync(inFolder('cert.pem')) },
       (request, response) => {
-        if (request.method === 'GET') asked.push(request.url);
+        asked.push(request.url);
         response.end(
           request.url.endsWith('.md5') ? `${createHash('md5').update(archive).digest('hex')}  mongodb.tgz` : archive,
         );

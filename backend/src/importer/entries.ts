@@ -43,8 +43,6 @@ export interface Outcome extends Located {
   notes: string[];
 }
 
-export const SWAPPED = 'latitude and longitude swapped';
-
 export function skipped({ where, name }: Located, reason: string): SkippedEntry {
   return { kind: 'skipped', where, name, reason };
 }

@@ -1,8 +1,8 @@
-import { parsePastedPoint } from '@delta/shared/rules/pastedPoint';
+import { parseCoordinates } from '@delta/shared/rules/coordinates';
 import { foldText } from '@delta/shared/rules/text';
 import { AMENITIES } from '@delta/shared/schemas/business';
 import { readDetails } from './details';
-import { skipped, SWAPPED, type Entry } from './entries';
+import { skipped, type Entry } from './entries';
 import { asOsmNotation } from './openingHours';
 import { categoryNamed, yesOrNo, type Column } from './sheetWords';
 import type { Table } from './tables';
@@ -21,11 +21,8 @@ export function sheetEntries({ columns, rows }: Table): Entry[] {
     if (!category) return skipped(located, `unknown category ${JSON.stringify(row.category ?? '')}`);
 
     const position = row.lat || row.lng ? `${row.lat ?? ''}; ${row.lng ?? ''}` : row.position;
-    const pin = position ? parsePastedPoint(position) : null;
+    const pin = position ? parseCoordinates(position) : null;
     if (position && !pin) return skipped(located, `unreadable coordinates ${JSON.stringify(position)}`);
-    // The parser mends a swapped pair, but in a table that points to mislabelled columns.
-    const typedDegrees = /\d+/.exec(row.lat ?? '')?.[0];
-    if (pin && typedDegrees && Number(typedDegrees) !== Math.trunc(Math.abs(pin.lat))) return skipped(located, SWAPPED);
 
     const { description, zone, address, phone, messageNumber, email, hours, specialities } = row;
     const amenities = AMENITIES.map((amenity) => [amenity, yesOrNo(row[amenity])]).filter(
