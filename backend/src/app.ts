@@ -1,21 +1,19 @@
-import compression from 'compression';
-import cors from 'cors';
 import express, { type Express } from 'express';
 import { OperatorError } from './config/OperatorError';
 import { settings } from './config/settings';
+import { compress } from './middlewares/compress';
 import { errorHandler } from './middlewares/errorHandler';
 import { securityHeaders } from './middlewares/securityHeaders';
-import { apiRouter } from './routes/apiRouter';
+import { mountApi } from './routes/mountApi';
 import { webAppRouter } from './routes/webApp';
 
 export function createApp(webDir: string | undefined): Express {
   const app = express();
   app.disable('x-powered-by');
   trustProxy(app, settings().TRUST_PROXY);
-  app.use(securityHeaders(), compression());
-  // Any origin may call the API: the token travels in a header, never in a cookie.
-  app.use('/api', cors({ maxAge: 86_400 }), apiRouter());
-  if (webDir) app.use(webAppRouter(webDir));
+  app.use(compress);
+  mountApi(app);
+  if (webDir) app.use(securityHeaders(), webAppRouter(webDir));
   app.use(errorHandler);
   return app;
 }

@@ -19,7 +19,7 @@ async function started(environment) {
 }
 
 async function occupy(port) {
-  const squatter = createServer().listen(port, '127.0.0.1');
+  const squatter = createServer((socket) => socket.destroy()).listen(port, '127.0.0.1');
   await once(squatter, 'listening');
   onTestFinished(() => squatter.close());
   return squatter.address().port;

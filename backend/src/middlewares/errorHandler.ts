@@ -2,6 +2,7 @@ import { InvalidCursorError } from '@delta/shared/catalog/paging';
 import type { ErrorRequestHandler } from 'express';
 import { mongo } from 'mongoose';
 import { logger } from '../config/logger';
+import { sendJson } from '../routes/reply';
 import { ApiError, invalidFields, unavailable } from '../services/ApiError';
 
 export const errorHandler: ErrorRequestHandler = (error: unknown, request, response, next) => {
@@ -11,7 +12,7 @@ export const errorHandler: ErrorRequestHandler = (error: unknown, request, respo
     logger.error({ err: error, method: request.method, route: request.route?.path }, 'A request failed');
   }
   const { status, code, message, fields } = refusal ?? { status: 500, code: 'internal', message: 'The server failed.' };
-  response.status(status).json({ error: { code, message, fields } });
+  sendJson(response, status, { error: { code, message, fields } });
 };
 
 function asRefusal(error: unknown): ApiError | undefined {

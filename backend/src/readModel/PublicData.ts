@@ -9,6 +9,7 @@ const SELLER_FIELDS: (keyof SellingBusiness)[] = ['name', 'category', 'phone', '
 /**
  * The in-memory copy of what everyone may see. Changes reach it twice, from the writer and from the
  * change stream, in either order, so each carries a revision and an older one is ignored.
+ * Its records are frozen, which lets replies reuse their JSON.
  */
 export class PublicData {
   readonly businesses = new BusinessIndex();
@@ -89,7 +90,7 @@ export class PublicData {
     // Views are the one thing that changes without a new revision.
     if (revision < known || (revision === known && (business?.views ?? 0) <= (previous?.views ?? 0))) return;
     this.businessRevisions.set(id, revision);
-    if (business) this.businesses.set(business);
+    if (business) this.businesses.set(Object.freeze(business));
     else this.businesses.delete(id);
     if (SELLER_FIELDS.some((field) => business?.[field] !== previous?.[field])) {
       for (const listing of this.stock.get(id)?.values() ?? []) this.publishListing(listing);
@@ -98,7 +99,8 @@ export class PublicData {
 
   private publishListing(record: ListingRecord): void {
     const business = record.businessId === null ? null : this.businesses.get(record.businessId);
-    if (record.status === 'active' && business !== undefined) this.listings.set(toListing(record, business));
+    if (record.status === 'active' && business !== undefined)
+      this.listings.set(Object.freeze(toListing(record, business)));
     else this.listings.delete(record._id);
   }
 

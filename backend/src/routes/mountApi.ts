@@ -1,6 +1,7 @@
 import type { Route } from '@delta/shared/routes/route';
 import { routes, type RouteName } from '@delta/shared/routes/table';
-import { Router, type Request, type RequestHandler } from 'express';
+import cors from 'cors';
+import type { IRouter, Request, RequestHandler } from 'express';
 import { isDatabaseUp } from '../database/connection';
 import { authorize } from '../middlewares/authorize';
 import { readJsonBody, readUpload } from '../middlewares/body';
@@ -10,32 +11,47 @@ import { handlers } from './allHandlers';
 import { sendReply } from './reply';
 
 /** Mounts the route table. Nothing outside it is reachable under `/api`. */
-export function apiRouter(): Router {
-  const router = Router();
-  router.use((_request, _response, next) => next(isDatabaseUp() ? undefined : unavailable()));
-  for (const [name, route] of Object.entries(routes) as [RouteName, Route][]) {
+export function mountApi(app: IRouter): void {
+  // Express tries routes in order, and nearly every request is a read.
+  const readsFirst = (Object.entries(routes) as [RouteName, Route][]).sort(
+    ([, a], [, b]) => Number(b.method === 'GET') - Number(a.method === 'GET'),
+  );
+  for (const [name, route] of readsFirst) {
     const readBody = route.upload ? [readUpload] : route.body ? [readJsonBody] : [];
     const method = route.method.toLowerCase() as Lowercase<Route['method']>;
-    router[method](route.path, authorize(route.access), ...rateLimitsFor(name, route), ...readBody, serve(name, route));
+    app[method](
+      `/api${route.path}`,
+      requireDatabase,
+      authorize(route.access),
+      ...rateLimitsFor(name, route),
+      ...readBody,
+      serve(name, route),
+    );
   }
-  router.use((_request, _response, next) => next(new ApiError(404, 'not_found', 'There is no such route.')));
-  return router;
+  app.use('/api', cors({ maxAge: 86_400 }), (_request, _response, next) =>
+    next(new ApiError(404, 'not_found', 'There is no such route.')),
+  );
 }
+
+/** Even reads from memory stop: without the database, nothing says that they are still true. */
+const requireDatabase: RequestHandler = (_request, _response, next) => next(isDatabaseUp() ? undefined : unavailable());
 
 function serve(name: RouteName, route: Route): RequestHandler {
   const handle = handlers[name] as (request: object) => unknown;
-  return async (request, response) => {
+  return (request, response) => {
     const { session } = response.locals;
-    const reply = await handle({
+    const reply = handle({
       params: route.params && validated(route.params, request.params),
       query: route.query && validated(route.query, request.query),
       body: route.body && validated(route.body, request.body ?? {}),
-      file: request.file?.buffer,
+      file: route.upload && request.file?.buffer,
       user: session?.user,
       sessionId: session?.id,
       requestKey: route.creates && requestKeyOf(request, `${session?.user.id ?? ''}:${name}`),
     });
-    await sendReply(response, route, reply);
+    return reply instanceof Promise
+      ? reply.then((value) => sendReply(response, route, value))
+      : sendReply(response, route, reply);
   };
 }
 
