@@ -1,4 +1,4 @@
-import { createSecretKey, randomBytes, type KeyObject } from 'node:crypto';
+import { createHmac, createSecretKey, randomBytes, type KeyObject } from 'node:crypto';
 import { DAY_MS } from '@delta/shared/rules/deltaTime';
 import jwt from 'jsonwebtoken';
 import { readSecret } from '../config/secrets';
@@ -16,6 +16,11 @@ let signingKey: KeyObject | undefined;
 function tokenKey(): KeyObject {
   const { JWT_SECRET, DATA_DIR } = settings();
   return (signingKey ??= createSecretKey(JWT_SECRET ?? readSecret(DATA_DIR, 'jwt-secret'), 'utf8'));
+}
+
+/** Stands for a text that must be recognised later but not stored. Every process gives the same one. */
+export function keyedHash(text: string): string {
+  return createHmac('sha256', tokenKey()).update(text).digest('base64url');
 }
 
 /** Returns the token, which only names the session: ending the session ends the token. */

@@ -31,6 +31,9 @@ export default {
       return ['/auth/reset', { email, code, newPassword: 'río abajo 2028' }];
     },
   },
+  exportMe: { expected: [401, 200, 200, 200] },
+  deleteMe: { expected: [401, 204, 204, 204], request: () => ['/me', { confirmation: 'ELIMINAR' }] },
+  getDeletion: { expected: [200, 200, 200, 200], request: ({ owner }) => [`/deletions/${owner.user.id}`] },
   blockUser: {
     expected: [401, 409, 200, 200],
     request: ({ owner }) => [`/me/blocks/${owner.user.id}`, { name: 'Ana' }],

@@ -1,8 +1,32 @@
-import { blockInputSchema, userSchema } from '../schemas/account';
-import { idParams } from '../schemas/common';
+import * as z from 'zod';
+import { accountExportSchema, blockInputSchema, deletionRequestSchema, userSchema } from '../schemas/account';
+import { idParams, noContent } from '../schemas/common';
 import type { RouteTable } from './route';
 
 export const privacyRoutes = {
+  exportMe: {
+    method: 'GET',
+    path: '/me/export',
+    access: 'user',
+    summary: 'Everything that the caller has put in. Photos and documents are given by their address.',
+    response: accountExportSchema,
+  },
+  deleteMe: {
+    method: 'DELETE',
+    path: '/me',
+    access: 'user',
+    summary: "Deletes the caller's account and content. If a part fails, the server keeps trying by itself.",
+    body: deletionRequestSchema,
+    response: noContent,
+  },
+  getDeletion: {
+    method: 'GET',
+    path: '/deletions/:id',
+    access: 'public',
+    summary: 'Whether an account is gone, for a caller whose `DELETE /me` got no reply. An unknown id counts as gone.',
+    params: idParams,
+    response: z.object({ deleted: z.boolean() }),
+  },
   blockUser: {
     method: 'PUT',
     path: '/me/blocks/:id',

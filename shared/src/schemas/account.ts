@@ -84,3 +84,22 @@ export const deletionRequestSchema = z.object({
     .toUpperCase()
     .refine((word) => Object.values(DELETION_WORDS).includes(word), 'wrong_confirmation'),
 });
+
+const exportedRecords = z.array(z.record(z.string(), z.unknown()));
+
+export const accountExportSchema = z.object({
+  exportedAt: instantSchema,
+  account: userSchema,
+  businesses: exportedRecords,
+  listings: exportedRecords,
+  reviews: exportedRecords,
+  replies: exportedRecords,
+  trips: exportedRecords,
+  boats: exportedRecords,
+  documents: exportedRecords,
+  favorites: exportedRecords,
+  reports: exportedRecords,
+  claims: exportedRecords,
+  photoUrls: z.array(z.string()),
+});
+export type AccountExport = z.infer<typeof accountExportSchema>;

@@ -1,4 +1,5 @@
 import { signInSchema } from '@delta/shared/schemas/account';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useForm } from '../../hooks/useForm';
@@ -6,9 +7,11 @@ import { signIn } from '../../services/account.service';
 import { useUser } from '../../store/session.store';
 import { Form, SubmitButton } from '../form/Form';
 import { TextField } from '../form/TextField';
+import { Button } from '../ui/Button';
 
 export function SignInForm(): ReactElement {
   const { t } = useTranslation();
+  const { navigate } = useNavigation();
   const email = useUser()?.email ?? '';
   const form = useForm({ schema: signInSchema, initialValues: { email, password: '' }, onSubmit: signIn });
   return (
@@ -22,6 +25,7 @@ export function SignInForm(): ReactElement {
         onSubmitEditing={form.formik.submitForm}
       />
       <SubmitButton form={form} label={t('account.signIn')} />
+      <Button tone="plain" label={t('password.forgot')} onPress={() => navigate('ResetPassword')} />
     </Form>
   );
 }

@@ -7,6 +7,8 @@ import { signUp } from '../../services/account.service';
 import { CheckboxField } from '../form/ChoiceField';
 import { Form, SubmitButton } from '../form/Form';
 import { TextField } from '../form/TextField';
+import { NewPasswordField } from './NewPasswordField';
+import { TermsNotice } from './TermsNotice';
 
 export function SignUpForm(): ReactElement {
   const { t } = useTranslation();
@@ -26,15 +28,10 @@ export function SignUpForm(): ReactElement {
         autoComplete="name"
       />
       <TextField name="email" kind="email" label={t('account.email')} autoComplete="email" />
-      <TextField
-        name="password"
-        kind="password"
-        label={t('account.password')}
-        hint={t('account.passwordHint')}
-        autoComplete="new-password"
-      />
+      <NewPasswordField name="password" label={t('account.password')} />
       <CheckboxField name="hasBusiness" label={t('account.hasBusiness')} />
       <SubmitButton form={form} label={t('account.signUp')} />
+      <TermsNotice />
     </Form>
   );
 }

@@ -1,10 +1,13 @@
+import { legal } from './legal';
+
 const es = {
+  legal: legal.es,
   profile: {
     subtitle: 'Tu cuenta y tus preferencias',
     guest: 'Estás sin cuenta',
     roles: { business: 'Negocio', moderator: 'Modera el Delta' },
     mine: 'Lo mío',
-    listings: 'Mis publicaciones',
+    listings: 'Mis avisos',
     reviews: 'Mis reseñas',
     favorites: 'Favoritos',
     boat: 'Mi barco',
@@ -40,16 +43,17 @@ const es = {
     blockName: 'Bloquear a {{name}}',
     unblockName: 'Desbloquear a {{name}}',
     question: '¿Bloquear a {{name}}?',
-    effect: 'Dejás de ver sus publicaciones y reseñas. No se entera, y podés deshacerlo desde tu Perfil.',
+    effect: 'Dejás de ver sus avisos y reseñas. No se entera, y podés deshacerlo desde tu Perfil.',
     done: 'Bloqueaste a {{name}}',
     title: 'Personas bloqueadas',
     none: 'No bloqueaste a nadie',
-    how: 'Desde una publicación o una reseña podés bloquear a quien la escribió.',
+    how: 'Desde un aviso o una reseña podés bloquear a su autor.',
   },
   errors: { own_account: 'Esa es tu propia cuenta.' },
 };
 
 const en: typeof es = {
+  legal: legal.en,
   profile: {
     subtitle: 'Your account and preferences',
     guest: 'You are not signed in',

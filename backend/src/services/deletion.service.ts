@@ -1,0 +1,42 @@
+import { MINUTE_MS } from '@delta/shared/rules/deltaTime';
+import { LRUCache } from 'lru-cache';
+import { logger } from '../config/logger';
+import { UserModel } from '../models/user.model';
+import { sessionCache } from '../readModel/sessionCache';
+import { eraseEverythingOf } from './erasure.service';
+
+/**
+ * A request let in just before a deletion may store something just after it, an upload up to five minutes later.
+ * These accounts are swept again for that long. They are kept in memory so that the database holds no trace of them.
+ */
+const justDeleted = new LRUCache<string, true>({ max: 1000, ttl: 6 * MINUTE_MS });
+
+/** Once the request is stored the account is closed, and whatever fails here is left to `finishDeletions`. */
+export async function deleteAccount(userId: string): Promise<void> {
+  await UserModel.updateOne(
+    { _id: userId, deletionRequestedAt: null },
+    { deletionRequestedAt: new Date().toISOString() },
+  );
+  sessionCache.forget(userId);
+  justDeleted.set(userId, true);
+  await tryToFinish(userId);
+}
+
+export async function finishDeletions(): Promise<void> {
+  const requested = await UserModel.distinct('_id', { deletionRequestedAt: { $gt: '' } });
+  for (const userId of new Set([...requested, ...justDeleted.keys()])) await tryToFinish(userId);
+}
+
+export async function isDeleted(userId: string): Promise<boolean> {
+  return !(await UserModel.exists({ _id: userId, deletionRequestedAt: null }));
+}
+
+/** The user's own record goes last: while it is there, the job comes back. */
+async function tryToFinish(userId: string): Promise<void> {
+  try {
+    await eraseEverythingOf(userId);
+    await UserModel.deleteOne({ _id: userId });
+  } catch (err) {
+    logger.error({ err }, 'An account was not fully deleted; it will be tried again');
+  }
+}
