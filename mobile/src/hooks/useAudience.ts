@@ -5,7 +5,7 @@ import Camera from 'lucide-react-native/icons/camera';
 import Waves from 'lucide-react-native/icons/waves-horizontal';
 import { useTranslation } from 'react-i18next';
 import { choosePreference } from '../services/preferences.service';
-import { preferences } from '../store/preferences.store';
+import { audienceAsked, preferences } from '../store/preferences.store';
 
 const ICONS: Record<Audience, LucideIcon> = { boater: Anchor, tourist: Camera, river_user: Waves };
 
@@ -23,6 +23,7 @@ export function useAudience(): AudienceChoice {
     label: t('audience.question'),
     options: AUDIENCES.map((value) => ({ value, label: t(`audience.name.${value}`), icon: ICONS[value] })),
     value: preferences.useValue((chosen) => chosen.audience),
-    onChange: (audience) => void choosePreference('audience', audience),
+    onChange: (audience) =>
+      void Promise.all([choosePreference('audience', audience), audienceAsked.update(() => true)]),
   };
 }

@@ -6,7 +6,7 @@ import { rememberVisit, visits, type Visit } from '../store/visits.store';
 
 type Viewed =
   | { type: 'business'; business: Pick<Business, 'id' | 'name' | 'category'> }
-  | { type: 'listing'; listing: Pick<Listing, 'id' | 'title' | 'kind'> };
+  | { type: 'listing'; listing: Pick<Listing, 'id' | 'title'> };
 
 /** Puts the record that a detail screen shows at the head of the recently viewed. */
 export function useRecordVisit(viewed: Viewed | undefined): void {
@@ -30,6 +30,6 @@ function visitTo(viewed: Viewed): Visit {
     const { id, name, category } = viewed.business;
     return { type: 'business', id, title: name, category };
   }
-  const { id, title, kind } = viewed.listing;
-  return { type: 'listing', id, title, kind };
+  const { id, title } = viewed.listing;
+  return { type: 'listing', id, title };
 }

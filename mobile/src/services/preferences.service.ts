@@ -6,6 +6,11 @@ import { coalesce } from './coalesce';
 
 type AccountPreference = Preferences['unsent'][number];
 
+// A dock is someone's home: however their account leaves the device, it goes too.
+useSession.subscribe((now, before) => {
+  if (before.user && !now.user) void preferences.update((chosen) => ({ ...chosen, dock: null, unsent: [] }));
+});
+
 /** Takes effect at once, with or without signal, and follows to the account when it can. */
 export async function choosePreference<Name extends AccountPreference>(name: Name, value: User[Name]): Promise<void> {
   await preferences.update((chosen) => ({ ...chosen, [name]: value, unsent: [...new Set([...chosen.unsent, name])] }));
@@ -14,8 +19,11 @@ export async function choosePreference<Name extends AccountPreference>(name: Nam
 
 /** Sends the choices made here, and takes in the account as other devices left it. Never rejects. */
 export const refreshAccount = coalesce(async () => {
-  const { user, token } = useSession.getState();
-  if (!user || !token) return;
+  if (!useSession.getState().token) return;
+  // An update waits until the stored choices have been read; before that, none would seem to be unsent.
+  await preferences.update((chosen) => chosen);
+  const { user } = useSession.getState();
+  if (!user) return;
   const sent = preferences.get();
   const body = Object.fromEntries(sent.unsent.map((name) => [name, sent[name]]));
   const options = { asUser: user.id };
@@ -23,10 +31,10 @@ export const refreshAccount = coalesce(async () => {
     () => undefined,
   );
   if (!account || useSession.getState().user?.id !== account.id) return;
-  await setSession({ user: account });
-  await adoptPreferences(account, (now) =>
-    now.unsent.filter((name) => !sent.unsent.includes(name) || now[name] !== sent[name]),
-  );
+  const changedMeanwhile = (now: Preferences): AccountPreference[] =>
+    now.unsent.filter((name) => !sent.unsent.includes(name) || now[name] !== sent[name]);
+  // Both take effect in this tick, so a sign-out cannot come between them.
+  await Promise.all([setSession({ user: account }), adoptPreferences(account, changedMeanwhile)]);
 });
 
 /** Takes the account's choices, except those that `kept` names, which stay to be sent. */

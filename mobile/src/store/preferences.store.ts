@@ -20,3 +20,11 @@ export const preferences = storedValue<Preferences>({
   schema: preferencesSchema,
   initial: { language: null, scheme: null, audience: null, dock: null, unsent: [] },
 });
+
+/** Whether Home's first-launch question has been answered or dismissed on this device. */
+export const audienceAsked = storedValue({
+  name: 'audience-asked',
+  scope: 'device',
+  schema: z.boolean(),
+  initial: false,
+});

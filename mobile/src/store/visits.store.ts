@@ -1,5 +1,4 @@
 import { categorySchema } from '@delta/shared/schemas/business';
-import { listingSchema } from '@delta/shared/schemas/listing';
 import * as z from 'zod';
 import { storedValue } from './storedValue';
 
@@ -8,7 +7,7 @@ const MAX_VISITS = 8;
 /** Just enough to draw its tile with no signal. */
 const visitSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('business'), id: z.string(), title: z.string(), category: categorySchema }),
-  z.object({ type: z.literal('listing'), id: z.string(), title: z.string(), kind: listingSchema.shape.kind }),
+  z.object({ type: z.literal('listing'), id: z.string(), title: z.string() }),
 ]);
 export type Visit = z.infer<typeof visitSchema>;
 
