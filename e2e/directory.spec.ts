@@ -71,6 +71,7 @@ test('a guest finds the directory empty and no create button; a new business joi
   await expect(button(guest, /Lonas del Ceibo.*1 de 1/)).toBeVisible();
   await expect(button(guest, 'Llamar')).toBeVisible();
   await expect(button(guest, 'WhatsApp')).toHaveCount(0);
+  await expect(guest.getByRole('group', { name: 'Mapa del Delta' })).toBeVisible();
 });
 
 test('reviews of 4 and 5 stars show 4.5 (2), and 4.0 (1) once the second is hidden', async ({
@@ -186,7 +187,7 @@ test('the directory sorts by rating, and by distance only with location', async 
     geolocation: { latitude: TIGRE.lat, longitude: TIGRE.lng },
   });
   await openDirectory(located);
-  await button(located, 'Mejor puntuados: cambiar el orden').click();
+  await button(located, 'Por puntuación: cambiar el orden').click();
   await expect.poll(() => names(located)).toEqual(['Cercano', 'Lejano']);
   await expect(card(located, 'Lejano')).toContainText('13,3 km');
 });
@@ -213,8 +214,7 @@ test.describe('on the demo data', () => {
     await expect(page.getByRole('img', { name: '5 estrellas: 7 reseñas' })).toBeVisible();
     await button(page, 'Ver las 8 reseñas').click();
     await choice(page, 'Peores').click();
-    // The first row of stars is the average.
     const stars = page.getByRole('img', { name: /^\d estrellas$/ }).filter({ visible: true });
-    await expect(stars.nth(1)).toHaveAccessibleName('4 estrellas');
+    await expect(stars.first()).toHaveAccessibleName('4 estrellas');
   });
 });

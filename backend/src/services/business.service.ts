@@ -19,6 +19,7 @@ import { logAction } from './log.service';
 import { notifyModerators } from './notification.service';
 import { mapPage, pageOfRecords } from './pageOfRecords';
 import { claimPhotos } from './photo.service';
+import { releasePlace, wasClaimed } from './releasePlace.service';
 import { noteView } from './views.service';
 
 const LOGGED_FIELDS = ['name', 'category'] as const;
@@ -95,10 +96,11 @@ export function editBusiness(user: User, id: string, changes: Record<string, unk
   });
 }
 
+/** A place that was on the map before its owner claimed it is only handed back. */
 export function deleteBusiness(user: User, id: string): Promise<void> {
   return inTransaction(async (tx) => {
-    await findEditableBusiness(tx, user, id);
-    await removeBusiness(tx, id);
+    const record = await findEditableBusiness(tx, user, id);
+    await ((await wasClaimed(tx, record)) ? releasePlace(tx, record) : removeBusiness(tx, id));
   });
 }
 

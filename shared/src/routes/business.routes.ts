@@ -79,7 +79,7 @@ export const businessRoutes = {
     method: 'DELETE',
     path: '/businesses/:id',
     access: 'user',
-    summary: "Deletes the caller's business with its reviews and listings.",
+    summary: "Deletes the caller's business with its reviews and listings. A claimed place only loses its owner.",
     params: idParams,
     response: noContent,
   },

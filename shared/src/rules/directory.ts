@@ -35,8 +35,3 @@ function distinctNames(names: readonly string[]): string[] {
   }
   return [...spellings.values()];
 }
-
-/** A place from public data outlives its owner: deleting it only hands it back. */
-export function isClaimedPlace({ hasOwner, source }: Pick<Business, 'hasOwner' | 'source'>): boolean {
-  return hasOwner && source !== null;
-}

@@ -39,7 +39,7 @@ export function BusinessCard({
     <RowCard
       {...CATEGORY_LOOKS[category]}
       title={name}
-      subtitle={dotted(t(`category.${category}`), whereabouts ?? zone, distance)}
+      subtitle={dotted(t(`category.${category}`), whereabouts ?? zone, distance && distance.replace(' ', '\u00a0'))}
       onPress={onPress ?? (() => navigation.navigate('Business', { id }))}
       trailing={phone && !onPress && <CallButton name={name} phone={phone} />}
       footer={footer}

@@ -30,7 +30,13 @@ export function ContactButtons({ contacts: { phone, messageNumber, email }, subj
   return (
     <View className="flex-row flex-wrap gap-2">
       {buttons.map((button, index) => (
-        <Button key={button.label} compact tone={index ? 'tinted' : 'primary'} className="min-h-12 grow" {...button} />
+        <Button
+          key={button.label}
+          compact
+          tone={index ? 'tinted' : 'primary'}
+          className="min-h-12 grow gap-1.5 px-1.5"
+          {...button}
+        />
       ))}
     </View>
   );

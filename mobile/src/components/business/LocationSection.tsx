@@ -25,7 +25,7 @@ export function LocationSection({ business }: { business: BusinessDetail }): Rea
       action={{ label: t('business.openInMaps'), onPress: () => openInMaps({ lat, lng }, name) }}
     >
       {whereabouts ? <Text selectable>{whereabouts}</Text> : null}
-      <DeltaMap still framing="pins" pins={pins} className="h-44 rounded-panel" />
+      <DeltaMap still framing="pins" pins={pins} className="h-48 rounded-panel" />
       <PlaceFacts business={{ ...business, lat, lng }} />
     </Section>
   );

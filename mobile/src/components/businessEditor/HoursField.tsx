@@ -61,6 +61,11 @@ export function HoursField({ name }: { name: string }): ReactElement {
 
 function Spans({ spans, onChange }: { spans: OpeningSpan[]; onChange(spans: OpeningSpan[]): void }): ReactElement {
   const { t } = useTranslation();
+  function closingHint(opens: string, closes: string): string | undefined {
+    if (!closes || closes > opens) return undefined;
+    if (closes === opens) return t('business.allDay');
+    return closes === '00:00' ? undefined : t('hours.nextDay');
+  }
   const replace = (index: number, span: OpeningSpan): void =>
     onChange(spans.map((other, place) => (place === index ? span : other)));
   return (
@@ -77,7 +82,7 @@ function Spans({ spans, onChange }: { spans: OpeningSpan[]; onChange(spans: Open
           <DateBox
             mode="time"
             label={t('hours.closes')}
-            hint={closes > '00:00' && closes <= opens ? t('hours.nextDay') : undefined}
+            hint={closingHint(opens, closes)}
             className="min-w-28 flex-1"
             value={closes}
             onChange={(time) => replace(index, [opens, time])}

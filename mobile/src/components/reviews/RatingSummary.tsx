@@ -18,7 +18,7 @@ export function RatingSummary({ business }: { business: Business }): ReactElemen
     <Card className="flex-row flex-wrap items-center justify-center gap-4">
       <View className="items-center gap-1">
         <Text variant="display">{format.number(ratingAvg, 1)}</Text>
-        <Stars count={Math.round(ratingAvg)} />
+        <Stars count={ratingAvg} />
         <Text variant="caption">{t('reviews.count', { count: ratingCount })}</Text>
       </View>
       <View className="min-w-32 flex-1 gap-1">

@@ -4,7 +4,7 @@ const es = {
     subtitle: 'Oficios náuticos del Delta',
     count_one: '{{count}} profesional',
     count_other: '{{count}} profesionales',
-    sort: { rating: 'Mejor puntuados', distance: 'Más cercanos' },
+    sort: { rating: 'Por puntuación', distance: 'Por distancia' },
     changeSort: '{{sort}}: cambiar el orden',
     useLocation: 'Usar mi ubicación',
     openNow: 'Abierto ahora',
@@ -75,10 +75,8 @@ const es = {
     seeExisting: 'Ver',
     delete: 'Eliminar negocio',
     deleteQuestion: '¿Eliminar {{name}}?',
-    deleteWarning: 'También se eliminan sus reseñas, su flota y sus publicaciones. No se puede deshacer.',
-    release: 'Dejar de administrarlo',
-    releaseQuestion: '¿Dejar de administrar {{name}}?',
-    releaseWarning: 'El lugar sigue en el mapa con sus reseñas, sin dueño. Se eliminan su flota y sus publicaciones.',
+    deleteWarning:
+      'Se eliminan también sus reseñas, su flota y sus publicaciones, y no se puede deshacer. Si ya estaba en el mapa cuando lo reclamaste, sigue ahí con sus reseñas y sin dueño.',
   },
   hours: {
     hint: 'Elegí los días que abrís. Sin horarios no figurás como abierto ni como cerrado.',
@@ -157,7 +155,7 @@ const en: typeof es = {
     subtitle: 'Nautical trades of the Delta',
     count_one: '{{count}} professional',
     count_other: '{{count}} professionals',
-    sort: { rating: 'Top rated', distance: 'Nearest' },
+    sort: { rating: 'By rating', distance: 'By distance' },
     changeSort: '{{sort}}: change the order',
     useLocation: 'Use my location',
     openNow: 'Open now',
@@ -228,11 +226,8 @@ const en: typeof es = {
     seeExisting: 'View',
     delete: 'Delete business',
     deleteQuestion: 'Delete {{name}}?',
-    deleteWarning: 'Its reviews, fleet and listings go with it. This cannot be undone.',
-    release: 'Stop managing it',
-    releaseQuestion: 'Stop managing {{name}}?',
-    releaseWarning:
-      'The place stays on the map with its reviews, without an owner. Its fleet and listings are deleted.',
+    deleteWarning:
+      'Its reviews, fleet and listings go with it, and this cannot be undone. If it was on the map before you claimed it, it stays there with its reviews and no owner.',
   },
   hours: {
     hint: 'Choose the days you open. With no hours you show as neither open nor closed.',

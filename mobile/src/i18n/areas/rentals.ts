@@ -1,7 +1,7 @@
 const es = {
   rentals: {
     title: 'Alquileres',
-    subtitle: 'Lanchas, kayaks y más, por hora o por día',
+    subtitle: 'Por hora o por día',
     emptyTitle: 'Todavía no hay empresas de alquiler',
     emptyMessage: 'Cuando se sume una, vas a ver acá su flota y sus precios.',
     boats_one: '{{count}} embarcación',
@@ -41,7 +41,7 @@ const es = {
 const en: typeof es = {
   rentals: {
     title: 'Rentals',
-    subtitle: 'Motorboats, kayaks and more, by the hour or day',
+    subtitle: 'By the hour or by the day',
     emptyTitle: 'No rental companies yet',
     emptyMessage: 'When one joins, its fleet and prices will show here.',
     boats_one: '{{count}} boat',

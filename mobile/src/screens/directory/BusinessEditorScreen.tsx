@@ -1,4 +1,3 @@
-import { isClaimedPlace } from '@delta/shared/rules/directory';
 import { CATEGORIES, type Category } from '@delta/shared/rules/sections';
 import { businessInputSchema, ownerlessBusinessInputSchema, type BusinessDetail } from '@delta/shared/schemas/business';
 import { StackActions, useNavigation } from '@react-navigation/native';
@@ -95,7 +94,7 @@ function BusinessForm({ business, category, isOwnerless }: FormProps): ReactElem
         ) : (
           <Notice message={t('rentals.fleetAfterSaving')} />
         ))}
-      {business && <RemoveButton business={business} />}
+      {business?.hasOwner && <RemoveButton business={business} />}
     </Screen>
   );
 }
@@ -104,16 +103,15 @@ function RemoveButton({ business }: { business: BusinessDetail }): ReactElement 
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id, name } = business;
-  const action = isClaimedPlace(business) ? 'release' : 'delete';
   async function remove(): Promise<void> {
     await api.deleteBusiness({ params: { id } });
     navigation.navigate('Tabs', { screen: 'Profile' }, { pop: true });
   }
   return (
     <DeleteButton
-      label={t(`businessEditor.${action}`)}
-      question={t(`businessEditor.${action}Question`, { name })}
-      warning={t(`businessEditor.${action}Warning`)}
+      label={t('businessEditor.delete')}
+      question={t('businessEditor.deleteQuestion', { name })}
+      warning={t('businessEditor.deleteWarning')}
       onDelete={remove}
     />
   );
