@@ -18,6 +18,18 @@ async function fillListing(page, title, price) {
   await field(page, 'Teléfono').fill('11 0000-0101');
 }
 
+async function pinchOut(page) {
+  const session = await page.context().newCDPSession(page);
+  const touch = (type, gaps) =>
+    session.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: gaps.map((gap, id) => ({ id, x: 195 + gap, y: 400 })),
+    });
+  await touch('touchStart', [-30, 30]);
+  for (const gap of [45, 60, 90, 120, 150]) await touch('touchMove', [-gap, gap]);
+  await touch('touchEnd', []);
+}
+
 async function photoSizes(server, { photoUrls }) {
   const photos = await Promise.all(photoUrls.map(async (url) => sharp(await server.guest.get(url)).metadata()));
   return photos.map(({ width, height }) => `${width}x${height}`);
@@ -57,6 +69,16 @@ test('acceptance 5: a used boat posted with three photos and then sold leaves th
   await expect(photo).toBeVisible();
   await button(page, 'Acercar o alejar').click();
   await expect.poll(async () => (await photo.boundingBox()).width).toBeGreaterThan(2 * page.viewportSize().width);
+  await button(page, 'Acercar o alejar').click();
+  await page.mouse.move(300, 400);
+  await page.mouse.down();
+  await page.mouse.move(100, 400, { steps: 4 });
+  await page.mouse.up();
+  await expect(text(page, 'Foto 3 de 3')).toBeVisible();
+  await pinchOut(page);
+  await expect
+    .poll(async () => (await page.getByRole('img', { name: /Foto 3 de 3/ }).boundingBox()).width)
+    .toBeGreaterThan(1.5 * page.viewportSize().width);
   await button(page, 'Cerrar').click();
 
   await button(page, 'Volver').click();
@@ -178,37 +200,41 @@ test("a broker copies a boat and confirms an old one, and buyers reach the broke
     .not.toBe(boat.confirmedAt);
 });
 
-test('errand: post a boat, cut its price, and see the cut as a buyer who saved it', async ({
-  page,
-  server,
-  newDevice,
-}) => {
-  await signIn(page, await server.newUser());
-  await openTab(page, 'Mercado');
-  await button(page, 'Publicar').click();
-  await fillListing(page, 'Semirrígido Biguá', '16.000');
-  await button(page, 'Publicar aviso').click();
-  await expect(heading(page, 'Semirrígido Biguá')).toBeVisible();
+test.describe('on the demo data', () => {
+  test.use({ demo: true });
 
-  const buyer = await newDevice();
-  await buyer.goto('/market');
-  await field(buyer, 'Buscar en el Mercado').fill('bigua');
-  await expect(text(buyer, '1 aviso')).toBeVisible();
-  await button(buyer, /Semirrígido Biguá/).click();
-  await button(buyer, 'Guardar en favoritos').click();
-  await submitSignIn(buyer, await server.newUser());
-  await expect(button(buyer, 'Quitar de favoritos')).toBeVisible();
+  test('errand: post a boat, cut its price, and see the cut as a buyer who saved it', async ({
+    page,
+    server,
+    newDevice,
+  }) => {
+    await signIn(page, await server.newUser());
+    await openTab(page, 'Mercado');
+    await button(page, 'Publicar').click();
+    await fillListing(page, 'Semirrígido Biguá', '16.000');
+    await button(page, 'Publicar aviso').click();
+    await expect(heading(page, 'Semirrígido Biguá')).toBeVisible();
 
-  await button(page, 'Volver').click();
-  await openTab(page, 'Perfil');
-  await button(page, /Mis avisos/).click();
-  await button(page, 'Cambiar precio: Semirrígido Biguá').click();
-  await field(page, 'Precio nuevo').fill('15.000');
-  await button(page, 'Guardar').click();
-  await expect(text(page, 'Bajó 6 %')).toBeVisible();
+    const buyer = await newDevice();
+    await buyer.goto('/market');
+    await field(buyer, 'Buscar en el Mercado').fill('bigua');
+    await expect(text(buyer, '1 aviso')).toBeVisible();
+    await button(buyer, /Semirrígido Biguá/).click();
+    await button(buyer, 'Guardar en favoritos').click();
+    await submitSignIn(buyer, await server.newUser());
+    await expect(button(buyer, 'Quitar de favoritos')).toBeVisible();
 
-  await button(buyer, 'Volver').click();
-  await openTab(buyer, 'Perfil');
-  await button(buyer, /Favoritos/).click();
-  await expect(button(buyer, /Semirrígido Biguá.*15\.000.*Bajó 6 %.*Antes US\$\s16\.000/)).toBeVisible();
+    await button(page, 'Volver').click();
+    await openTab(page, 'Perfil');
+    await button(page, /Mis avisos/).click();
+    await button(page, 'Cambiar precio: Semirrígido Biguá').click();
+    await field(page, 'Precio nuevo').fill('15.000');
+    await button(page, 'Guardar').click();
+    await expect(text(page, 'Bajó 6 %')).toBeVisible();
+
+    await button(buyer, 'Volver').click();
+    await openTab(buyer, 'Perfil');
+    await button(buyer, /Favoritos/).click();
+    await expect(button(buyer, /Semirrígido Biguá.*15\.000.*Bajó 6 %.*Antes US\$\s16\.000/)).toBeVisible();
+  });
 });

@@ -1,3 +1,4 @@
+import { USUAL_CURRENCY } from '@delta/shared/rules/listings';
 import { sectionOf } from '@delta/shared/rules/sections';
 import type { ManagedBusiness } from '@delta/shared/schemas/business';
 import type { Currency } from '@delta/shared/schemas/common';
@@ -87,7 +88,7 @@ function startingValues(
     title: source?.title ?? '',
     description: source?.description ?? '',
     price: typedNumber(source?.price, format),
-    currency: source?.currency ?? 'USD',
+    currency: source?.currency ?? USUAL_CURRENCY.boat,
     condition: source?.condition ?? 'used',
     zone: last?.zone ?? '',
     boatType: source?.boatType ?? '',

@@ -4,6 +4,9 @@ import { DAY_MS } from './deltaTime';
 
 export const CONFIRM_AFTER_DAYS = 60;
 
+/** What the editor offers until a price is typed: boats are quoted in dollars, and gear in pesos. */
+export const USUAL_CURRENCY = { boat: 'USD', part: 'ARS', accessory: 'ARS' } as const;
+
 /** What a seller may do in each state. Only moderation leads into or out of `hidden`. */
 export const SELLER_LIFECYCLE = {
   active: { next: ['paused', 'sold'], editable: true },

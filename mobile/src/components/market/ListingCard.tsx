@@ -11,12 +11,16 @@ import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { ListingBadge } from './ListingBadge';
 
+/** A longer price, such as a boat's in pesos, needs smaller type to stay on one line. */
+const SHORT_PRICE_LENGTH = 11;
+
 /** Fills the width it is given: half a row in the Market. */
 export function ListingCard({ listing }: { listing: Listing }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
   const { id, title, price, currency, condition, year, sellerType, createdAt } = listing;
+  const priceText = format.money(price, currency);
   return (
     <Touchable
       onPress={() => navigation.navigate('Listing', { id })}
@@ -24,15 +28,14 @@ export function ListingCard({ listing }: { listing: Listing }): ReactElement {
     >
       <Photo url={listing.photoUrls[0]} {...listingLook(listing)} className="aspect-[4/3] w-full" />
       <View className="gap-0.5 p-3">
-        <Text variant="heading">{format.money(price, currency)}</Text>
+        <Text variant={priceText.length > SHORT_PRICE_LENGTH ? 'label' : 'heading'}>{priceText}</Text>
         <Text numberOfLines={2} className="text-sm">
           {title}
         </Text>
         <Text variant="caption">
           {dotted(
             t(`condition.${condition}`),
-            year,
-            sellerType !== 'private' && t(`sellerType.${sellerType}`),
+            year ?? (sellerType !== 'private' && t(`sellerType.${sellerType}`)),
             format.date(createdAt),
           )}
         </Text>

@@ -1,13 +1,14 @@
+import { USUAL_CURRENCY } from '@delta/shared/rules/listings';
 import type { ManagedBusiness } from '@delta/shared/schemas/business';
 import { BOAT_TYPES, CURRENCIES } from '@delta/shared/schemas/common';
-import { CONDITIONS, LISTING_KINDS, MAX_LISTING_PHOTOS } from '@delta/shared/schemas/listing';
+import { CONDITIONS, LISTING_KINDS, MAX_LISTING_PHOTOS, type ListingKind } from '@delta/shared/schemas/listing';
 import { useFormikContext } from 'formik';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '../../hooks/useFormat';
 import type { ListingValues } from '../../hooks/useListingForm';
-import { ChoiceField } from '../form/ChoiceField';
+import { Choice, ChoiceField } from '../form/ChoiceField';
 import { TextField } from '../form/TextField';
 import { PhotosField } from '../photos/PhotosField';
 import { Section } from '../ui/Section';
@@ -19,11 +20,15 @@ const HALF = 'min-w-32 flex-1';
 /** What a listing needs comes first; what only helps it, last. */
 export function ListingFields({ businesses }: { businesses: readonly ManagedBusiness[] }): ReactElement {
   const { t } = useTranslation();
-  const { kind } = useFormikContext<ListingValues>().values;
+  const { values, setValues } = useFormikContext<ListingValues>();
+  const { kind } = values;
+  const chooseKind = (chosen: ListingKind): void =>
+    void setValues({ ...values, kind: chosen, currency: values.price ? values.currency : USUAL_CURRENCY[chosen] });
   return (
     <>
-      <ChoiceField
-        name="kind"
+      <Choice
+        value={kind}
+        onChange={chooseKind}
         label={t('listingField.kind')}
         options={LISTING_KINDS.map((value) => ({ value, label: t(`listingKind.${value}`) }))}
       />

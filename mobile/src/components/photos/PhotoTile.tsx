@@ -1,9 +1,10 @@
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import ImageIcon from 'lucide-react-native/icons/image';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { heldPhotoUri, isHeld, uploadPhoto, type FormPhoto } from '../../services/photos.service';
+import { usePrivatePhotoUri } from '../../hooks/usePrivateFile';
+import { isHeld, uploadPhoto, type FormPhoto } from '../../services/photos.service';
 import { useUploads } from '../../store/uploads.store';
 import { classes } from '../../theme/classes';
 import { Badge } from '../ui/Badge';
@@ -11,10 +12,9 @@ import { Icon } from '../ui/Icon';
 import { Photo } from '../ui/Photo';
 import { Touchable } from '../ui/Touchable';
 
-export const TILE_CLASSES = 'h-24 w-24 rounded-control';
-
 interface Props {
   photo: FormPhoto;
+  isPrivate?: boolean;
   label: string;
   isCover: boolean;
   selected: boolean;
@@ -22,15 +22,14 @@ interface Props {
 }
 
 /** A photo in a form. A held one starts uploading when shown, so saving seldom has to wait for it. */
-export function PhotoTile({ photo, label, isCover, selected, onPress }: Props): ReactElement {
+export function PhotoTile({ photo, isPrivate, label, isCover, selected, onPress }: Props): ReactElement {
   const { t } = useTranslation();
-  const [heldUri, setHeldUri] = useState<string>();
+  const isOnDevice = isPrivate || isHeld(photo);
+  const deviceUri = usePrivatePhotoUri(isOnDevice ? photo : undefined);
   const upload = useUploads((uploads) => uploads[photo.id]);
   useEffect(() => {
-    if (!isHeld(photo)) return;
-    heldPhotoUri(photo).then(setHeldUri, () => {});
     // The reason for a failure reaches the field through the uploads store.
-    uploadPhoto(photo).catch(() => {});
+    if (isHeld(photo)) uploadPhoto(photo).catch(() => {});
   }, [photo]);
   const status = upload && upload.state !== 'sent' && t(`photos.${upload.state}`);
   return (
@@ -38,9 +37,12 @@ export function PhotoTile({ photo, label, isCover, selected, onPress }: Props): 
       aria-label={[label, isCover && t('photos.cover'), status].filter(Boolean).join(', ')}
       aria-expanded={selected}
       onPress={onPress}
-      className={classes(TILE_CLASSES, 'overflow-hidden border-2', selected ? 'border-primary p-0.5' : 'border-line')}
+      className={classes(
+        'h-[88px] w-[88px] overflow-hidden rounded-control border-2',
+        selected ? 'border-primary p-0.5' : 'border-line',
+      )}
     >
-      <Photo url={photo.url ?? heldUri} icon={ImageIcon} className="flex-1 rounded-xl" />
+      <Photo url={isOnDevice ? deviceUri : photo.url} icon={ImageIcon} className="flex-1 rounded-xl" />
       {isCover && (
         <View className="absolute left-1 top-1">
           <Badge label={t('photos.cover')} />

@@ -20,14 +20,13 @@ import {
   type FormPhoto,
 } from '../../services/photos.service';
 import { useUploads } from '../../store/uploads.store';
-import { classes } from '../../theme/classes';
 import { FieldFrame, useFormField } from '../form/FieldFrame';
 import { Notice } from '../ui/Badge';
 import { Button, IconButton } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
-import { PhotoTile, TILE_CLASSES } from './PhotoTile';
+import { PhotoTile } from './PhotoTile';
 
 // A browser's own picker already offers the camera.
 const SOURCES: readonly PhotoSource[] = Platform.OS === 'web' ? ['library'] : ['library', 'camera'];
@@ -87,6 +86,7 @@ export function PhotosField({ name, label, max, isPrivate }: Props): ReactElemen
           <PhotoTile
             key={photo.id}
             photo={photo}
+            isPrivate={isPrivate}
             label={t('photos.numbered', { number: index + 1, total: photos.length })}
             isCover={index === 0 && max > 1}
             selected={index === selected}
@@ -99,10 +99,7 @@ export function PhotosField({ name, label, max, isPrivate }: Props): ReactElemen
               key={source}
               disabled={isPicking}
               onPress={() => pick(source)}
-              className={classes(
-                TILE_CLASSES,
-                'h-auto min-h-24 w-auto min-w-24 grow items-center justify-center gap-1 border border-dashed border-outline bg-card p-2',
-              )}
+              className="min-h-[88px] min-w-[88px] grow basis-0 items-center justify-center gap-1 rounded-control border border-dashed border-outline bg-card p-2"
             >
               {isPicking ? <ActivityIndicator aria-hidden /> : <Icon icon={SOURCE_ICONS[source]} size={26} />}
               <Text variant="label" className="text-center text-primary">

@@ -106,7 +106,9 @@ export default function MyListingsScreen(): ReactElement {
         ))}
       </ChipRow>
       <List source={source} renderItem={row} empty={empty} />
-      {!repricedId && <FloatingButton icon={Plus} label={t('market.post')} onPress={post} />}
+      {!repricedId && source.items?.length !== 0 && (
+        <FloatingButton icon={Plus} label={t('market.post')} onPress={post} />
+      )}
       {managed && (
         <Sheet title={managed.title} onClose={() => setManaged(undefined)}>
           <SellerActions listing={managed} onDone={() => setManaged(undefined)} />
