@@ -16,8 +16,14 @@ for (const colorScheme of ['light', 'dark']) {
       if (account) await signIn(page, account);
       for (const path of paths) {
         await openScreen(page, path);
-        const { violations } = await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa']).analyze();
-        problems.push(...violations.map(({ id, nodes }) => `${path}: ${id}: ${nodes[0].html.slice(0, 200)} ${nodes[0].failureSummary}`));
+        const { violations } = await new AxeBuilder({ page })
+          .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'])
+          .analyze();
+        problems.push(
+          ...violations.map(
+            ({ id, nodes }) => `${path}: ${id}: ${nodes[0].html.slice(0, 200)} ${nodes[0].failureSummary}`,
+          ),
+        );
       }
     }
     expect(problems).toEqual([]);

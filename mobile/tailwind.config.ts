@@ -15,7 +15,11 @@ export default {
     // In pixels, so that large text on the web grows the words and not the gaps.
     spacing: Object.fromEntries(SPACING_STEPS.map((step) => [step, `${step * 4}px`])),
     extend: {
-      colors: Object.fromEntries(Object.keys(PALETTES.light).map((token) => [token, `var(--${token})`])),
+      colors: {
+        ...Object.fromEntries(Object.keys(PALETTES.light).map((token) => [token, `var(--${token})`])),
+        // Tailwind's reset paints placeholders in this grey, which is too pale.
+        gray: { 400: 'var(--muted)' },
+      },
       borderRadius: { control: '14px', panel: '20px', header: '24px' },
       fontFamily: { regular: ['Ubuntu-Regular', 'sans-serif'], strong: ['Ubuntu-Bold', 'sans-serif'] },
     },

@@ -46,7 +46,11 @@ test('the generated phone projects ask only for what the app uses', () => {
   expect(manifest).toContain('android:dataExtractionRules="@xml/secure_store_data_extraction_rules"');
 
   const usages = (text) => [...new Set(text.match(/NS\w+UsageDescription/g))].sort();
-  const expected = ['NSLocationWhenInUseUsageDescription', 'NSPhotoLibraryUsageDescription'];
+  const expected = [
+    'NSCameraUsageDescription',
+    'NSLocationWhenInUseUsageDescription',
+    'NSPhotoLibraryUsageDescription',
+  ];
   for (const file of ['/Info.plist', 'es.lproj/InfoPlist.strings', 'en.lproj/InfoPlist.strings'])
     expect(usages(generated(file))).toEqual(expected);
   expect(generated('/Info.plist')).toContain('<string>deltanautico</string>');

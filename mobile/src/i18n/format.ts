@@ -50,7 +50,8 @@ function formatFor(language: Language): Format {
     duration,
     money: (amount, currency) =>
       `${CURRENCY_SIGNS[language][currency]}\u00a0${number(amount, Number.isInteger(amount) ? 0 : 2)}`,
-    distance: (km) => (km < 0.995 ? `${Math.round(km * 100) * 10} m` : `${number(Math.round(km * 10) / 10)} km`),
+    distance: (km) =>
+      km < 0.995 ? `${Math.round(km * 100) * 10}\u00a0m` : `${number(Math.round(km * 10) / 10)}\u00a0km`,
     day: (day) => calendarDay(day, 'ddd D MMM').replace(/^./, (first) => first.toUpperCase()),
     time: (instant) => deltaClock(instant).format('HH:mm'),
     date(instant) {

@@ -5,7 +5,8 @@ import { StatusBar } from 'expo-status-bar';
 import { vars } from 'nativewind';
 import { useMemo, type PropsWithChildren, type ReactElement } from 'react';
 import { Platform, View } from 'react-native';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, PaperProvider, type MD3Theme } from 'react-native-paper';
+import { configureFonts, PaperProvider, useTheme as usePaperTheme } from 'react-native-paper';
+import type { MD3Theme } from 'react-native-paper';
 import { COLUMN_WIDTH } from './tokens';
 import { useTheme, type Theme } from './useTheme';
 
@@ -13,7 +14,9 @@ export function ThemeProvider({ children }: PropsWithChildren): ReactElement {
   const theme = useTheme();
   const [fontsLoaded, fontError] = useFonts({ 'Ubuntu-Regular': Ubuntu_400Regular, 'Ubuntu-Bold': Ubuntu_700Bold });
   const variables = useMemo(() => vars(theme.colors), [theme]);
-  const paperTheme = useMemo(() => paperThemeOf(theme), [theme]);
+  // Importing Paper's base themes by name would pull the whole library into the bundle.
+  const base = usePaperTheme();
+  const paperTheme = useMemo(() => paperThemeOf(theme, base), [theme, base]);
   // Browsers swap a font in when it arrives. Phones do not, but read it from the app's own bundle.
   const canDraw = Platform.OS === 'web' || fontsLoaded || fontError !== null;
   return (
@@ -28,10 +31,10 @@ export function ThemeProvider({ children }: PropsWithChildren): ReactElement {
   );
 }
 
-function paperThemeOf({ scheme, colors }: Theme): MD3Theme {
-  const base = scheme === 'dark' ? MD3DarkTheme : MD3LightTheme;
+function paperThemeOf({ scheme, colors }: Theme, base: MD3Theme): MD3Theme {
   return {
     ...base,
+    dark: scheme === 'dark',
     fonts: configureFonts({ config: { fontFamily: 'Ubuntu-Regular' } }),
     colors: {
       ...base.colors,

@@ -1,11 +1,14 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useContext, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useConnection } from '../../store/connection.store';
 import { Header } from './Header';
 import { OfflineBanner } from './OfflineBanner';
+
+/** In a browser, a page of plain text can be scrolled by keyboard only if it takes the focus. */
+const KEYBOARD_SCROLLING = Platform.OS === 'web' ? 0 : undefined;
 
 interface Props {
   title: string;
@@ -40,7 +43,12 @@ export function Screen({
       </Header>
       {offline && <OfflineBanner />}
       {scrolls ? (
-        <ScrollView keyboardShouldPersistTaps="handled" className="flex-1" contentContainerClassName="gap-4 p-4 pb-8">
+        <ScrollView
+          tabIndex={KEYBOARD_SCROLLING}
+          keyboardShouldPersistTaps="handled"
+          className="flex-1"
+          contentContainerClassName="gap-4 p-4 pb-8"
+        >
           {children}
         </ScrollView>
       ) : (
