@@ -59,7 +59,7 @@ export async function deleteDocument(ownerId: string, id: string): Promise<void>
 /** The records go first, so that none ever points at a missing file. */
 export async function deleteDocuments(filter: QueryFilter<DocumentRecord>): Promise<void> {
   const fileIds = await DocumentModel.distinct('fileId', filter);
-  await DocumentModel.deleteMany(filter);
+  await DocumentModel.deleteMany({ ...filter, fileId: { $in: fileIds } });
   await deleteFiles({ _id: { $in: fileIds } });
 }
 
