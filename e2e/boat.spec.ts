@@ -73,11 +73,19 @@ test('a boat and its licence added with no signal survive a restart and arrive o
   await button(page, 'Agregar mi barco').click();
   await field(page, 'Nombre del barco').fill('La Garza');
   await button(page, 'Guardar').click();
+  await expect(text(page, 'Llevá tus papeles acá')).toBeVisible();
+  const otherTab = await page.context().newPage();
+  await cutSignal(otherTab);
+  await otherTab.goto('/my-boat');
+  await expect(text(otherTab, 'Llevá tus papeles acá')).toBeVisible();
+  await page.bringToFront();
   await startDocument(page, 'Carnet náutico');
   await chooseFile(page, 'carnet.jpg', await jpegBytes(640, 400), 'Galería');
   await expect(text(page, 'Foto lista')).toBeVisible();
   await button(page, 'Guardar').click();
   await expect(text(page, 'Sin sincronizar')).toHaveCount(2);
+  await expect(text(otherTab, 'Carnet náutico')).toBeVisible();
+  await otherTab.close();
 
   await page.reload();
   await button(page, /^Carnet náutico/).click();

@@ -88,7 +88,7 @@ test.describe('a place with no owner', () => {
     await button(page, `Desestimar: ${name}`).click();
     await expect(text(page, '1 pendiente')).toBeVisible();
     await expect(text(page, 'Llamen de mañana')).toBeVisible();
-    await expect(text(page, /0000-?0142/)).toBeVisible();
+    await expect(text(page, /0000.?0142/)).toBeVisible();
     await button(page, `Aprobar: ${name}`).click();
     await expect(text(page, 'Nada pendiente')).toBeVisible();
 

@@ -1,4 +1,5 @@
 import { boatDocumentSchema } from '@delta/shared/schemas/document';
+import { Platform } from 'react-native';
 import * as z from 'zod';
 import { create } from 'zustand';
 import { accountKey, rows } from './rows';
@@ -31,17 +32,31 @@ watchAccount((userId) => {
   if (userId) void load(userId);
 });
 
+// A browser's tabs share one storage. Unaware of another's unsent document, this one could erase it on signing out.
+if (Platform.OS === 'web') window.addEventListener('storage', ({ key }) => void reread(key));
+
 export const allDocuments = (): KeptDocument[] => Object.values(useDocumentState.getState().documents ?? {});
 
 export const keptDocument = (id: string): KeptDocument | undefined => useDocumentState.getState().documents?.[id];
 
 /** Stores a document, or forgets it. Does nothing once another account has taken over; rejects if storage is full. */
 export async function putDocument(userId: string, id: string, document: KeptDocument | undefined): Promise<void> {
+  if (!show(userId, id, document)) return;
+  await (document ? rows.write(rowKey(userId, id), document) : rows.remove(rowKey(userId, id)));
+}
+
+function show(userId: string, id: string, document: KeptDocument | undefined): boolean {
   const state = useDocumentState.getState();
-  if (state.userId !== userId || !state.documents) return;
+  if (state.userId !== userId || !state.documents) return false;
   const { [id]: replaced, ...others } = state.documents;
   useDocumentState.setState({ documents: document ? { ...others, [id]: document } : others });
-  await (document ? rows.write(rowKey(userId, id), document) : rows.remove(rowKey(userId, id)));
+  return true;
+}
+
+async function reread(key: string | null): Promise<void> {
+  const { userId } = useDocumentState.getState();
+  if (!userId || !key?.startsWith(rowKey(userId))) return;
+  show(userId, key.slice(rowKey(userId).length), await rows.read(key, keptDocumentSchema));
 }
 
 async function load(userId: string): Promise<void> {
