@@ -1,5 +1,5 @@
 import { businessInput, listingInput } from '../shared/test/factories';
-import { button, field, signIn, submitSignIn, text } from './support/app';
+import { button, field, signIn, text } from './support/app';
 import { expect, test } from './support/fixtures';
 
 const choose = (page, name) => page.getByRole('radio', { name, exact: true }).filter({ visible: true }).click();
@@ -18,9 +18,9 @@ test('three users report a listing: it is hidden and waits in the queue, from wh
   const { id } = await seller.post('/listings', listingInput({ title: 'Lancha regalada' }));
   for (const displayName of ['Ana', 'Beto', 'Cora']) {
     const phone = await newDevice();
+    await signIn(phone, await server.newUser({ displayName }));
     await phone.goto(`/listing/${id}`);
     await button(phone, 'Denunciar aviso').click();
-    await submitSignIn(phone, await server.newUser({ displayName }));
     await choose(phone, 'Parece una estafa');
     await field(phone, 'Detalles (opcional)').fill(`<b>${displayName}</b> pagó una seña`);
     await button(phone, 'Enviar denuncia').click();

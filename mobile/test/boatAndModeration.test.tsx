@@ -19,7 +19,10 @@ jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn(async () => ({})) }));
 
 const BOAT = { ...boatInput(), id: '7b0c6a0e-3c1f-4f0e-9d55-0a4f6f1b2c3d' };
-const press = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }));
+async function press(name, role = 'button') {
+  const control = await screen.findByRole(role, { name });
+  await act(async () => fireEvent.press(control));
+}
 
 /** Opens the app with no signal and adds a PDF, whose temporary copy is then gone. */
 async function addLicenceOffline(user, answers) {
@@ -88,6 +91,7 @@ test('an imported row with no pin offers its editor in place of approval', async
     lat: null,
     lng: null,
     ownerId: null,
+    hasOwner: false,
     rejectionReason: null,
   });
   const item = { id: 'item', targetType: 'business', targetId: business.id, status: 'pending', business };
