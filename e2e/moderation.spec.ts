@@ -1,3 +1,4 @@
+import { writeFile } from 'node:fs/promises';
 import { businessInput, listingInput } from '../shared/test/factories';
 import { button, field, signIn, text } from './support/app';
 import { expect, test } from './support/fixtures';
@@ -62,6 +63,23 @@ test('a rejection is not sent without its reason', async ({ page, server }) => {
 
   await expect(text(page, 'Nada pendiente')).toBeVisible();
   expect(await owner.get(`/businesses/${id}`)).toMatchObject({ rejectionReason: 'El teléfono no atiende' });
+});
+
+test('an imported row with no pin is approved only after it is given one', async ({ page, server }, testInfo) => {
+  const file = testInfo.outputPath('negocios.csv');
+  await writeFile(file, 'nombre;categoria;telefono\nRecreo Sin Pin;restaurante;11 0000-0143\n');
+  await server.command('import', file);
+  await openQueue(page, server);
+
+  await expect(button(page, 'Rechazar: Recreo Sin Pin')).toBeVisible();
+  await expect(button(page, /^Aprobar/)).toHaveCount(0);
+  await button(page, 'Ubicar en el mapa: Recreo Sin Pin').click();
+  await field(page, 'Coordenadas o enlace de un mapa').fill('-34.39, -58.57');
+  await button(page, /^Guardar/).click();
+  await button(page, 'Aprobar: Recreo Sin Pin').click();
+
+  await expect(text(page, 'Nada pendiente')).toBeVisible();
+  expect((await server.guest.get('/businesses')).items).toMatchObject([{ name: 'Recreo Sin Pin', lat: -34.39 }]);
 });
 
 test.describe('a place with no owner', () => {

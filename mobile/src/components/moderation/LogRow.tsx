@@ -32,7 +32,9 @@ export function LogRow({ entry }: { entry: LogEntry }): ReactElement {
         {dotted(words('type', targetType), `${format.date(createdAt)} ${format.time(createdAt)}`)}
       </Text>
       <Text variant="strong">{targetName ?? label ?? t('moderation.goneTarget')}</Text>
-      <Text className="text-sm">{dotted(words('logAction', action), actorName ?? (action !== 'auto_hide' && t('moderation.noActor')))}</Text>
+      <Text className="text-sm">
+        {dotted(words('logAction', action), actorName ?? (action !== 'auto_hide' && t('moderation.noActor')))}
+      </Text>
       {note ? <Text variant="detail">{note}</Text> : null}
     </Card>
   );
