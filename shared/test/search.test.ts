@@ -23,7 +23,7 @@ function catalogOf(businessFields, listingFields = []) {
 const delta = catalogOf(
   [
     { name: 'Chispa', category: 'electrician', specialities: ['Paneles solares'] },
-    { name: 'Don Raúl', category: 'tarpaulin', comesToBoat: true },
+    { name: 'Don Raúl', category: 'tarpaulin', comesToBoat: true, specialities: ['Tapicería'] },
     { name: 'El Pistón', category: 'mechanic', zone: 'Río Luján' },
     { name: 'Sol del Paraná', category: 'beach_bar' },
     { name: 'Los Sauces', category: 'marina', address: 'Río Carapachay 900' },
@@ -40,6 +40,7 @@ test.each([
   ['elec', 'Chispa'],
   ['panel solar', 'Chispa'],
   ['lonero', 'Don Raúl'],
+  ['upholsterer', 'Don Raúl'],
   ['toldos en tigre', 'Don Raúl'],
   ['comes to your boat', 'Don Raúl'],
   ['va a tu barco', 'Don Raúl'],

@@ -1,6 +1,7 @@
 /** What is searchable in each kind of record. */
+import { offersTrade } from '../rules/directory';
 import { weightedRating } from '../rules/ratings';
-import { sectionOf, type Section } from '../rules/sections';
+import { CATEGORIES, sectionOf, type Section } from '../rules/sections';
 import type { SearchGroup } from '../rules/tailoring';
 import type { Business } from '../schemas/business';
 import type { Listing } from '../schemas/listing';
@@ -41,9 +42,16 @@ function listingText({ title, kind, boatType, engine, zone }: Listing): SearchTe
   return { title, details: [LISTING_KIND_WORDS[kind], boatType && boatTypeWords(boatType), engine, zone].join(' ') };
 }
 
-function businessText({ name, category, zone, address, specialities, comesToBoat, fleet }: Business): SearchText {
-  const { names, related } = CATEGORY_WORDS[category];
-  const boats = fleet.map((boat) => boatTypeWords(boat.boatType));
-  const details = [...names, related, zone, address, ...specialities, ...boats, comesToBoat ? COMES_TO_BOAT_WORDS : ''];
+function businessText(business: Business): SearchText {
+  const { name, zone, address, specialities, comesToBoat, fleet } = business;
+  const trades = CATEGORIES.filter((category) => offersTrade(business, category)).map((trade) => CATEGORY_WORDS[trade]);
+  const details = [
+    ...trades.flatMap(({ names, related }) => [...names, related]),
+    ...specialities,
+    ...fleet.map((boat) => boatTypeWords(boat.boatType)),
+    comesToBoat ? COMES_TO_BOAT_WORDS : '',
+    zone,
+    address,
+  ];
   return { title: name, details: details.join(' ') };
 }
