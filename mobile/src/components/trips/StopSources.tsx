@@ -23,6 +23,9 @@ import { Chip, ChipRow } from '../ui/Chip';
 import { List } from '../ui/List';
 import { Text } from '../ui/Text';
 
+const FREE_PIN = 'free-pin';
+const NEIGHBOURHOOD_ZOOM = 13;
+
 interface Props {
   onPick(stop: Stop): void;
 }
@@ -66,7 +69,7 @@ export function StopsFromList(props: Props & { typed: string; from?: Point; onFr
   );
 }
 
-export function StopsFromMap({ onPick }: Props): ReactElement {
+export function StopsFromMap({ from, onPick }: Props & { from?: Point }): ReactElement {
   const { t } = useTranslation();
   const catalog = useCatalog();
   const nameOf = usePointName();
@@ -76,7 +79,7 @@ export function StopsFromMap({ onPick }: Props): ReactElement {
     const places = catalog.businesses
       .all()
       .map(({ id, name, category, lat, lng }) => ({ id, label: name, category, lat, lng }));
-    return freePin ? [...places, { id: 'free-pin', label: freePin.label, lat: freePin.lat, lng: freePin.lng }] : places;
+    return freePin ? [...places, { id: FREE_PIN, label: freePin.label, lat: freePin.lat, lng: freePin.lng }] : places;
   }, [catalog, freePin]);
   function choosePlace(id: string): void {
     const place = catalog.businesses.get(id);
@@ -87,6 +90,8 @@ export function StopsFromMap({ onPick }: Props): ReactElement {
       <DeltaMap
         pins={pins}
         framing="delta"
+        startView={from && { lat: from.lat, lng: from.lng, zoom: NEIGHBOURHOOD_ZOOM }}
+        selectedId={chosen && (chosen.placeId ?? FREE_PIN)}
         className="flex-1 rounded-panel"
         onPinPress={choosePlace}
         onMapPress={(point) => setChosen(stopAt({ ...point, name: nameOf(point) }))}

@@ -62,7 +62,7 @@ export default function StagePickerScreen({ route }: ScreenProps<TripsParams['St
       {source === 'list' && (
         <StopsFromList typed={typed} from={previous} onPick={pick} onFreePin={() => setSource('pin')} />
       )}
-      {source === 'map' && <StopsFromMap onPick={pick} />}
+      {source === 'map' && <StopsFromMap from={previous} onPick={pick} />}
       {source === 'pin' && <StopFromPin onPick={pick} />}
     </Screen>
   );
