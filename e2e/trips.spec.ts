@@ -5,6 +5,7 @@ import {
   addPin,
   addStop,
   costLines,
+  dragStage,
   expectStages,
   fillStage,
   putBoat,
@@ -97,12 +98,7 @@ test('a trip by three real places is picked from list and map, reordered, and sh
   await button(page, 'Agregar a la salida').click();
   await expectStages(page, [WALSH, CARPINCHO, MUSEUM]);
 
-  const grip = stage(page, MUSEUM).getByTestId('drag-handle');
-  await grip.hover();
-  const [from, to] = await Promise.all([grip.boundingBox(), stage(page, CARPINCHO).boundingBox()]);
-  await page.mouse.down();
-  await page.mouse.move(from.x, to.y + to.height / 2, { steps: 5 });
-  await page.mouse.up();
+  await dragStage(page, MUSEUM, CARPINCHO);
   await expectStages(page, [WALSH, MUSEUM, CARPINCHO]);
   await expect(text(page, /^[\d,]+ km · /)).toHaveText(['4,2 km · 7 min · 2,3 L', '1,9 km · 3 min · 1,0 L']);
 

@@ -34,6 +34,19 @@ export async function fillStage(page, label, values) {
   await stage(page, label).getByRole('button').click();
 }
 
+/** With a finger, which the browser would rather use to scroll. */
+export async function dragStage(page, label, ontoLabel) {
+  const grip = stage(page, label).getByTestId('drag-handle');
+  await grip.hover();
+  const [from, to] = await Promise.all([grip.boundingBox(), stage(page, ontoLabel).boundingBox()]);
+  const browser = await page.context().newCDPSession(page);
+  const touch = (type, touchPoints) => browser.send('Input.dispatchTouchEvent', { type, touchPoints });
+  const along = (share) => [{ x: from.x + from.width / 2, y: from.y + from.height / 2 + (to.y - from.y) * share }];
+  await touch('touchStart', along(0));
+  for (const share of [0.25, 0.5, 0.75, 1]) await touch('touchMove', along(share));
+  await touch('touchEnd', []);
+}
+
 const stamp = { editedAt: '2020-01-01T00:00:00.000Z' };
 export const putBoat = (account, fields?) => account.put(`/boats/${randomUUID()}`, boatInput({ ...stamp, ...fields }));
 export const putTrip = (account, fields?) => account.put(`/trips/${randomUUID()}`, tripInput({ ...stamp, ...fields }));

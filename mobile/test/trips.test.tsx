@@ -40,7 +40,7 @@ test('a keystroke in a 20-stage trip redraws one stage and the totals, with no a
   expect(screen.getByTestId('trip-total')).toHaveTextContent(/^\$\s5$/);
   const drawn = Text.mock.calls.map(([{ children }]) => String(children));
   expect([...new Set(drawn.filter((text) => text.startsWith('Muelle')))]).toEqual(['Muelle 7']);
-  for (const untouched of ['A la isla', 'Datos de la salida', 'Duplicar']) expect(drawn).not.toContain(untouched);
+  for (const untouched of ['SOS', 'Datos de la salida', 'Duplicar']) expect(drawn).not.toContain(untouched);
 });
 
 test('a refused edit stays, with its reason, and can be sent again', async () => {

@@ -30,7 +30,8 @@ export function planDay(
   const visits = stages.map((stage, index): Visit => {
     if (index === 0) return { at: clock, closed: null };
     const hours = legs[index - 1]?.hours ?? null;
-    const at = clock === null || hours === null ? null : clock + Math.round(hours * 60 * MINUTE_MS);
+    // Whole minutes, so that the times agree with the legs as they are shown.
+    const at = clock === null || hours === null ? null : clock + Math.round(hours * 60) * MINUTE_MS;
     clock = at === null ? null : at + (stage.stayMinutes ?? 0) * MINUTE_MS;
     return { at, closed: closure((stage.placeId && hoursOf(stage.placeId)) || {}, at, date) };
   });

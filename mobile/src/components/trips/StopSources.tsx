@@ -1,6 +1,6 @@
 import type { Point } from '@delta/shared/rules/geo';
 import { nearestRiver } from '@delta/shared/rules/rivers';
-import type { Category } from '@delta/shared/rules/sections';
+import { sectionOf, type Category } from '@delta/shared/rules/sections';
 import { foldText } from '@delta/shared/rules/text';
 import { stopAt, type Stop } from '@delta/shared/rules/tripStages';
 import { MAX_NAME_LENGTH } from '@delta/shared/schemas/trip';
@@ -30,23 +30,27 @@ interface Props {
   onPick(stop: Stop): void;
 }
 
-/** The whole catalogue, nearest to the previous stop first. */
-export function StopsFromList(props: Props & { typed: string; from?: Point; onFreePin(): void }): ReactElement {
+/** The rest of the catalogue, nearest to the previous stop first. */
+export function StopsFromList(props: Props & { typed: string; from?: Stop; onFreePin(): void }): ReactElement {
   const { typed, from, onPick, onFreePin } = props;
   const { t } = useTranslation();
   const { categoryOrder } = useTailoring();
   const [category, setCategory] = useState<Category>();
-  const { lat, lng } = from ?? {};
+  const { lat, lng, placeId } = from ?? {};
   const source = useBusinesses(useMemo(() => ({ category, sort: 'distance', lat, lng }), [category, lat, lng]));
   const items = useMemo(() => {
     const words = foldText(typed).split(' ');
-    return source.items?.filter(({ name, zone }) => words.every((word) => foldText(`${name} ${zone}`).includes(word)));
-  }, [source.items, typed]);
+    return source.items?.filter(
+      ({ id, name, zone }) => id !== placeId && words.every((word) => foldText(`${name} ${zone}`).includes(word)),
+    );
+  }, [source.items, typed, placeId]);
+  const isPlace = (name: Category): number => Number(sectionOf(name) === 'places');
+  const placesFirst = [...categoryOrder].sort((a, b) => isPlace(b) - isPlace(a));
   return (
     <>
       <ChipRow className="pt-4">
         <Chip label={t('common.all')} selected={!category} onPress={() => setCategory(undefined)} />
-        {categoryOrder.map((name) => (
+        {placesFirst.map((name) => (
           <Chip
             key={name}
             label={t(`categories.${name}`)}
@@ -69,7 +73,7 @@ export function StopsFromList(props: Props & { typed: string; from?: Point; onFr
   );
 }
 
-export function StopsFromMap({ from, onPick }: Props & { from?: Point }): ReactElement {
+export function StopsFromMap({ from, onPick }: Props & { from?: Stop }): ReactElement {
   const { t } = useTranslation();
   const catalog = useCatalog();
   const nameOf = usePointName();

@@ -1,7 +1,7 @@
 import { CURRENCIES, daySchema } from '@delta/shared/schemas/common';
 import { MAX_NAME_LENGTH, tripInputSchema } from '@delta/shared/schemas/trip';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
@@ -23,7 +23,7 @@ const FIELDS = tripInputSchema.pick({
   people: true,
   fuelPricePerLitre: true,
 }).shape;
-const HALF = 'grow basis-40';
+const HALF = 'grow basis-[10rem]';
 
 export function TripDetails({ editor }: { editor: TripEditor }): ReactElement {
   const { t } = useTranslation();
@@ -37,6 +37,13 @@ export function TripDetails({ editor }: { editor: TripEditor }): ReactElement {
   const field = useLiveForm(FIELDS, details, (changes) => editor.set(changes));
 
   const { currency } = details;
+  // A browser's date field is empty while a date is half typed.
+  const [unreadDate, setUnreadDate] = useState<string>();
+  function changeDate(date: string): void {
+    const isDay = daySchema.safeParse(date).success;
+    setUnreadDate(isDay ? undefined : date);
+    if (isDay) editor.set({ date });
+  }
   return (
     <Section title={t('tripDetails.title')}>
       <TextBox label={t('tripDetails.name')} maxLength={MAX_NAME_LENGTH} {...field('name')} />
@@ -44,23 +51,23 @@ export function TripDetails({ editor }: { editor: TripEditor }): ReactElement {
         <DateBox
           label={t('tripDetails.date')}
           hint={sunset === null ? undefined : t('tripWarnings.sunsetAt', { time: format.time(sunset) })}
+          error={unreadDate === undefined ? undefined : 'invalid'}
           className={HALF}
-          value={details.date}
-          onChange={(date) => daySchema.safeParse(date).success && editor.set({ date })}
+          value={unreadDate ?? details.date}
+          onChange={changeDate}
         />
-        <DateBox
-          optional
-          mode="time"
-          label={t('tripDetails.departure')}
-          hint={details.departureTime ? undefined : t('tripDetails.departureHint')}
-          className={HALF}
-          value={details.departureTime ?? ''}
-          onChange={(time) => editor.set({ departureTime: time || null })}
-        />
+        <TextBox kind="digits" label={t('tripDetails.people')} className="grow basis-24" {...field('people')} />
       </View>
+      <DateBox
+        optional
+        mode="time"
+        label={t('tripDetails.departure')}
+        hint={details.departureTime ? undefined : t('tripDetails.departureHint')}
+        value={details.departureTime ?? ''}
+        onChange={(time) => editor.set({ departureTime: time || null })}
+      />
       <BoatChoice editor={editor} boatId={hasBoat ? details.boatId : null} />
       <View className="flex-row flex-wrap gap-3">
-        <TextBox kind="digits" label={t('tripDetails.people')} className={HALF} {...field('people')} />
         {hasBoat && (
           <TextBox
             kind="amount"
@@ -70,13 +77,13 @@ export function TripDetails({ editor }: { editor: TripEditor }): ReactElement {
             {...field('fuelPricePerLitre')}
           />
         )}
+        <Choice
+          label={t('tripDetails.currency')}
+          options={CURRENCIES.map((value) => ({ value, label: t(`tripDetails.${value}`) }))}
+          value={currency}
+          onChange={(chosen) => editor.set({ currency: chosen })}
+        />
       </View>
-      <Choice
-        label={t('tripDetails.currency')}
-        options={CURRENCIES.map((value) => ({ value, label: t(`tripDetails.${value}`) }))}
-        value={currency}
-        onChange={(chosen) => editor.set({ currency: chosen })}
-      />
     </Section>
   );
 }
