@@ -2,7 +2,7 @@ import { DELTA_CENTRE, DELTA_REGION } from '@delta/shared/rules/geo';
 import { useEffect, useEffectEvent } from 'react';
 import { Pressable, Text, View } from 'react-native';
 
-/** The map interface as a static list of its pins, with the whole Delta in view. `fireEvent(map, 'mapPress', point)` taps it. */
+/** The map interface as a static list of its pins, with the whole Delta in view. */
 export function DeltaMap({ pins, onPinPress, onViewChange }) {
   const reportView = useEffectEvent(() => onViewChange?.({ ...DELTA_CENTRE, zoom: 9 }, DELTA_REGION));
   useEffect(() => void reportView(), []);

@@ -6,10 +6,10 @@ import Trophy from 'lucide-react-native/icons/trophy';
 import Waves from 'lucide-react-native/icons/waves-horizontal';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import type { Accent } from '../../theme/tokens';
-import { useTheme } from '../../theme/useTheme';
 import { ChipRow } from '../ui/Chip';
-import { Icon } from '../ui/Icon';
+import { IconSquare } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import type { PlaceSearch } from './usePlaceSearch';
@@ -25,7 +25,6 @@ const LOOKS: Record<Collection['name'], { icon: LucideIcon; accent: Accent }> = 
 /** A row of tiles, each of which sets the filters that make its collection. */
 export function Collections({ search: { found, around, change } }: { search: PlaceSearch }): ReactElement | null {
   const { t } = useTranslation();
-  const theme = useTheme();
   const collections = useMemo(() => collectionsOf(found?.places ?? [], around).slice(0, MOST_TILES), [found, around]);
   if (!collections.length) return null;
   return (
@@ -34,14 +33,13 @@ export function Collections({ search: { found, around, change } }: { search: Pla
         <Touchable
           key={`${name} ${filters.area}`}
           onPress={() => change(filters)}
-          className="min-w-28 rounded-panel p-3"
-          style={{ backgroundColor: `${theme.accent(LOOKS[name].accent)}22` }}
+          className="flex-row items-center gap-2 rounded-panel bg-card p-2 pr-4"
         >
-          <Icon {...LOOKS[name]} size={22} />
-          <Text variant="label" className="pt-1.5">
-            {name === 'river' ? filters.area : t(`places.collections.${name}`)}
-          </Text>
-          <Text variant="caption">{t('places.count', { count })}</Text>
+          <IconSquare {...LOOKS[name]} />
+          <View>
+            <Text variant="label">{name === 'river' ? filters.area : t(`places.collections.${name}`)}</Text>
+            <Text variant="caption">{t('places.count', { count })}</Text>
+          </View>
         </Touchable>
       ))}
     </ChipRow>

@@ -30,8 +30,16 @@ export function FiltersSheet({ search, onClose }: { search: PlaceSearch; onClose
   }));
   const footer = (
     <View className="flex-row flex-wrap gap-2">
-      <Button tone="tinted" label={t('places.clearFilters')} onPress={search.clear} className="grow" />
       <Button
+        compact
+        tone="tinted"
+        label={t('common.clear')}
+        spokenLabel={t('places.clearFilters')}
+        onPress={search.clear}
+        className="grow"
+      />
+      <Button
+        compact
         label={count ? t('places.show', { count }) : t('places.noMatch.title')}
         onPress={onClose}
         className="grow"

@@ -1,9 +1,10 @@
 import { riverOf } from '@delta/shared/rules/rivers';
 import { AMENITIES, type Amenity, type Business } from '@delta/shared/schemas/business';
+import { useNavigation } from '@react-navigation/native';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { usePosition } from '../../hooks/usePosition';
 import { useWaterways } from '../../store/chart.store';
 import { BusinessCard } from '../business/BusinessCard';
@@ -13,16 +14,20 @@ import { AMENITY_ICONS } from './amenityIcons';
 import { Fact } from './Fact';
 import { usePassage } from './usePassage';
 
+const SHORT_SCREEN = 700;
+
 interface Props {
   place: Business;
   /** What the filters asked for that is not known of it. */
   unknowns: readonly (Amenity | 'hours')[];
-  /** Leaves out the amenities, for the strip over the map. */
+  /** For the strip, which must leave the map in sight: no amenities, no call button, and on a short screen no footer. */
   brief?: boolean;
 }
 
 export function PlaceCard({ place, unknowns, brief }: Props): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isShort = useWindowDimensions().height < SHORT_SCREEN;
   const passage = usePassage(place);
   const river = riverOf(place, useWaterways());
   const amenities = brief ? [] : AMENITIES.filter((amenity) => place.amenities[amenity]);
@@ -32,11 +37,18 @@ export function PlaceCard({ place, unknowns, brief }: Props): ReactElement {
       business={place}
       from={usePosition()}
       whereabouts={river?.closeness === 'near' ? river.name : place.zone || river?.name}
+      onPress={brief ? () => navigation.navigate('Business', { id: place.id }) : undefined}
       footer={
-        <View className="flex-row flex-wrap items-center justify-between gap-2">
-          <AddToTripButton business={place} />
-          {passage && <Fact small icon={Timer} text={t('places.passage', passage)} />}
-        </View>
+        !(brief && isShort) && (
+          <View className="flex-row flex-wrap items-center gap-2">
+            <AddToTripButton business={place} />
+            {passage && (
+              <View className="min-w-24 flex-1 items-end">
+                <Fact small icon={Timer} text={t('places.passage', passage)} />
+              </View>
+            )}
+          </View>
+        )
       }
     >
       {amenities.length > 0 && (

@@ -68,7 +68,8 @@ function ListHeader({ search }: { search: PlaceSearch }): ReactElement {
           <Button
             compact
             tone="plain"
-            label={t('places.includeUnconfirmed')}
+            label={t('places.include')}
+            spokenLabel={t('places.includeUnconfirmed')}
             onPress={() => change({ withUnconfirmed: true })}
           />
         </Notice>

@@ -28,6 +28,8 @@ export class MapCanvas {
   private readonly resizes = new ResizeObserver(() => this.resize());
   private inset: MapInset = { top: 0, bottom: 0 };
   private framed?: Bounds;
+  /** A framing that was asked for before the map had a size. */
+  private postponed?: () => void;
   private isRemoved = false;
 
   constructor(
@@ -112,7 +114,8 @@ export class MapCanvas {
   }
 
   private frame(bounds: Bounds, maxZoom: number): void {
-    if (!this.map.getSize().y) return;
+    this.postponed = this.map.getSize().y ? undefined : () => this.frame(bounds, maxZoom);
+    if (this.postponed) return;
     this.map.fitBounds(toLeaflet(bounds), {
       paddingTopLeft: [MARGIN, MARGIN + this.inset.top],
       paddingBottomRight: [MARGIN, MARGIN + Math.max(this.inset.bottom, MARGIN / 2)],
@@ -124,26 +127,28 @@ export class MapCanvas {
   private resize(): void {
     // A screen under another one has no size. Ignoring that keeps the view for when it is back.
     if (!this.map.getContainer().clientHeight) return;
-    const hadSize = this.map.getSize().y > 0;
     this.map.invalidateSize({ animate: false });
-    if (this.framed && (this.setup.still || !hadSize)) this.frame(this.framed, FRAMING_ZOOM);
+    this.postponed?.();
+    if (this.framed && this.setup.still) this.frame(this.framed, FRAMING_ZOOM);
   }
 
   private settle(): void {
-    if (this.isRemoved) return;
-    const { x: width, y: height } = this.map.getSize();
-    if (!height) return;
+    if (this.isRemoved || !this.map.getSize().y) return;
     this.redraw();
     const { lat, lng } = this.map.getCenter();
     this.view = { lat, lng, zoom: this.map.getZoom() };
-    const uncovered = L.latLngBounds(
-      this.map.containerPointToLatLng([0, this.inset.top]),
-      this.map.containerPointToLatLng([width, height - this.inset.bottom]),
-    );
-    this.report({ type: 'view', view: this.view, bounds: fromLeaflet(uncovered) });
+    const pixels = this.uncovered();
+    const bounds = L.latLngBounds(this.map.unproject(pixels.getTopLeft()), this.map.unproject(pixels.getBottomRight()));
+    this.report({ type: 'view', view: this.view, bounds: fromLeaflet(bounds) });
   }
 
   private redraw(): void {
-    if (!this.isRemoved) this.names.draw(this.pins.draw());
+    if (!this.isRemoved) this.names.draw(this.uncovered(), this.pins.draw());
+  }
+
+  /** The view less its inset, in the zoom's pixels. */
+  private uncovered(): L.Bounds {
+    const view = this.map.getPixelBounds();
+    return L.bounds(view.getTopLeft().add([0, this.inset.top]), view.getBottomRight().subtract([0, this.inset.bottom]));
   }
 }

@@ -14,4 +14,8 @@ export class MarkerSet {
     }
     for (const [key, create] of wanted) if (!this.shown.has(key)) this.shown.set(key, create().addTo(this.map));
   }
+
+  highlight(chosenKey: string | undefined): void {
+    for (const [key, marker] of this.shown) marker.getElement()?.classList.toggle('map-selected', key === chosenKey);
+  }
 }

@@ -54,11 +54,13 @@ export class PinLayer {
     if (!clusters) return [];
     const wanted = new Map<string, () => L.Marker>();
     const taken: L.Point[] = [];
+    let selectedKey: string | undefined;
     const addPin = (pin: MapPin, at: Point): void => {
-      const selected = pin.id === this.selectedId;
+      const key = JSON.stringify([pin, at]);
+      if (pin.id === this.selectedId) selectedKey = key;
       const accent = pin.category && setup.accents[pin.category];
       const onPress = setup.pinsArePressable ? () => this.onPress(pin.id) : undefined;
-      wanted.set(JSON.stringify([pin, at, selected]), () => pinMarker(pin, at, { accent, selected, onPress }));
+      wanted.set(key, () => pinMarker(pin, at, accent, onPress));
       taken.push(map.project(at));
     };
 
@@ -77,9 +79,9 @@ export class PinLayer {
         const splitsAt = clusters.getClusterExpansionZoom(id);
         const onPress = setup.still ? undefined : () => void map.setView(at, Math.min(splitsAt, map.getMaxZoom()));
         const label = setup.texts.cluster.replace('#', String(count));
-        const selected = this.holdsSelection(clusters, id);
-        const key = JSON.stringify([at, count, splitsAt, selected]);
-        wanted.set(key, () => clusterMarker(at, count, label, { selected, onPress }));
+        const key = JSON.stringify([at, count, splitsAt]);
+        if (this.holdsSelection(clusters, id)) selectedKey = key;
+        wanted.set(key, () => clusterMarker(at, count, label, onPress));
         taken.push(map.project(at));
       }
     }
@@ -90,6 +92,7 @@ export class PinLayer {
       addPin(pin, this.fanOut(pin, twins.length));
     });
     this.markers.show(wanted);
+    this.markers.highlight(selectedKey);
     return taken;
   }
 

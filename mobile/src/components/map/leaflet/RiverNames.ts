@@ -40,9 +40,10 @@ export class RiverNames {
     this.waterways = [...waterways].sort((a, b) => riverWidth(b.name, 13) - riverWidth(a.name, 13));
   }
 
-  draw(pins: readonly L.Point[]): void {
+  /** `view` and `pins` are in the zoom's pixels. */
+  draw(view: L.Bounds, pins: readonly L.Point[]): void {
     const zoom = this.map.getZoom();
-    const [area, view] = [fromLeaflet(this.map.getBounds()), this.map.getPixelBounds()];
+    const area = fromLeaflet(this.map.getBounds());
     const placed: (Spot & { name: string })[] = [];
     for (const waterway of this.waterways) {
       if (placed.length >= MOST_NAMES) break;

@@ -79,7 +79,7 @@ button.map-target:active {
   box-shadow: 0 0 0 4px rgb(0 180 216 / 30%);
 }
 
-.map-selected {
+.map-selected .map-disc {
   transform: scale(1.25);
   box-shadow:
     0 0 0 2px var(--map-primary),

@@ -7,16 +7,10 @@ import type { OwnPosition } from './bridge';
 import { categoryIcon } from './categoryIcon';
 
 const TARGET_SIZE = 44;
-const Z_INDEX = { position: -1000, pin: 0, loose: 1000, selected: 2000 };
+const Z_INDEX = { position: -1000, pin: 0, loose: 1000 };
 
-interface PinLook {
-  accent?: Accent;
-  selected: boolean;
-  onPress?(): void;
-}
-
-export function pinMarker(pin: MapPin, at: Point, { accent, selected, onPress }: PinLook): L.Marker {
-  const disc = L.DomUtil.create('span', selected ? 'map-disc map-selected' : 'map-disc');
+export function pinMarker(pin: MapPin, at: Point, accent?: Accent, onPress?: () => void): L.Marker {
+  const disc = L.DomUtil.create('span', 'map-disc');
   let level = Z_INDEX.loose;
   if (pin.number !== undefined) disc.textContent = String(pin.number);
   else if (pin.category) {
@@ -24,12 +18,11 @@ export function pinMarker(pin: MapPin, at: Point, { accent, selected, onPress }:
     disc.style.background = `var(--map-${accent})`;
     level = Z_INDEX.pin;
   } else disc.classList.add('map-plain');
-  return labelledMarker(at, disc, pin.label, selected ? Z_INDEX.selected : level, onPress);
+  return labelledMarker(at, disc, pin.label, level, onPress);
 }
 
-export function clusterMarker(at: Point, count: number, label: string, { selected, onPress }: PinLook): L.Marker {
+export function clusterMarker(at: Point, count: number, label: string, onPress?: () => void): L.Marker {
   const disc = L.DomUtil.create('span', 'map-disc map-cluster');
-  disc.classList.toggle('map-selected', selected);
   disc.textContent = String(count);
   return labelledMarker(at, disc, label, Z_INDEX.pin, onPress);
 }
