@@ -4,7 +4,13 @@ import { ListingIndex } from '../src/catalog/ListingIndex';
 import { cutPercent, needsConfirming, priceCutAfter, saysTheSame, sellerCanMove } from '../src/rules/listings';
 import { activeFilters, filterFormSchema, isSameSearch, tidySearch, withoutFilters } from '../src/rules/marketSearch';
 import { checkInput } from '../src/schemas/fieldErrors';
-import { LISTING_STATUSES, listingInputSchema, listingQuerySchema, marketSearchSchema } from '../src/schemas/listing';
+import {
+  LISTING_SORTS,
+  LISTING_STATUSES,
+  listingInputSchema,
+  listingQuerySchema,
+  marketSearchSchema,
+} from '../src/schemas/listing';
 import { aListing, listingInput } from './factories';
 
 function marketOf(listings) {
@@ -133,16 +139,23 @@ describe('while listings change', () => {
     businessId: fc.constantFrom(null, 'shop'),
   });
   const anyFilter = fc.record(
-    { kind: fc.constant('boat'), q: fc.constant('yamaha'), businessId: fc.constant('shop'), maxPrice: fc.constant(2) },
+    {
+      kind: fc.constant('boat'),
+      q: fc.constant('yamaha'),
+      businessId: fc.constant('shop'),
+      minPrice: fc.constant(2),
+      maxPrice: fc.constant(3),
+    },
     { requiredKeys: [] },
   );
   const fits = (filter) => (listing) =>
     (!filter.kind || listing.kind === 'boat') &&
     (!filter.q || listing.title === 'Yamaha') &&
     (!filter.businessId || listing.businessId === 'shop') &&
-    (!filter.maxPrice || listing.price <= 2);
+    (!filter.maxPrice || listing.price <= 3) &&
+    (!filter.minPrice || listing.price >= 2);
 
-  test('a count that was asked before stays exact', () => {
+  test('a count or a page that was asked before stays exact', () => {
     const change = fc.tuple(fc.nat(5), fc.option(anyListing));
     fc.assert(
       fc.property(anyFilter, fc.array(change), (filter, changes) => {
@@ -150,7 +163,10 @@ describe('while listings change', () => {
         for (const [id, fields] of changes) {
           if (fields) market.set(aListing({ ...fields, id: `id${id}` }));
           else market.delete(`id${id}`);
-          expect(market.count(filter)).toBe(market.all().filter(fits(filter)).length);
+          const expected = market.all().filter(fits(filter));
+          expect(market.count(filter)).toBe(expected.length);
+          for (const sort of LISTING_SORTS)
+            expect(new Set(page(market, { ...filter, sort, currency: 'USD' }).items)).toEqual(new Set(expected));
         }
       }),
     );

@@ -1,7 +1,8 @@
 import type { Listing, ListingFilter, ListingQuery, ListingSort } from '../schemas/listing';
 import type { Page } from '../schemas/query';
 import { listingMatcher } from './listingFilter';
-import type { SortKey } from './paging';
+import { decodeCursor, toPage, type SortKey } from './paging';
+import { RecentAnswers } from './RecentAnswers';
 import { RecordIndex } from './RecordIndex';
 import { SortedList } from './SortedList';
 import { listingTextIndex } from './textIndexes';
@@ -14,13 +15,14 @@ const SORT_KEYS: Record<ListingSort, (listing: Listing) => SortKey> = {
 
 /** Up to this many candidates, sorting them beats walking a whole order in search of them. */
 const FEW_CANDIDATES = 1000;
-const KEPT_COUNTS = 100;
+const KEPT_ANSWERS = 200;
 const SIMILAR_SHOWN = 6;
 const SIMILAR_CONSIDERED = 30;
 
-interface RunningCount {
-  matches(listing: Listing): boolean;
-  count: number;
+interface Answer<Value> {
+  value: Value;
+  /** Whether a change to this listing bears on the answer. */
+  dependsOn(listing: Listing): boolean;
 }
 
 /** The listings that everyone may see. */
@@ -31,40 +33,33 @@ export class ListingIndex extends RecordIndex<Listing> {
     price_desc: new SortedList(SORT_KEYS.price_desc),
   };
   private readonly stock = new Map<string, Set<Listing>>();
-  /** The filters counted most lately, oldest first. Each change adjusts them, so asking again costs no scan. */
-  private readonly counts = new Map<string, RunningCount>();
+  /** Each change adjusts these, so asking again costs no scan. */
+  private readonly counts = new RecentAnswers<Answer<number>>(KEPT_ANSWERS);
+  /** These last until a change bears on them. */
+  private readonly textCounts = new RecentAnswers<Answer<number>>(KEPT_ANSWERS);
+  private readonly pages = new RecentAnswers<Answer<Page<Listing>>>(KEPT_ANSWERS);
 
   constructor() {
     super();
     this.watch((previous, current) => {
       if (previous) this.withdraw(previous);
       if (current) this.enter(current);
+      const isOutdated = ({ dependsOn }: Answer<unknown>): boolean =>
+        [previous, current].some((listing) => listing && dependsOn(listing));
+      this.pages.forget(isOutdated);
+      this.textCounts.forget(isOutdated);
     });
   }
 
   page(query: ListingQuery): Page<Listing> {
-    const matches = listingMatcher(query);
-    const found = this.candidates(query)?.filter(matches);
-    if (!found) return this.orders[query.sort].page(matches, query);
-    if (found.length > FEW_CANDIDATES) {
-      const members = new Set(found);
-      return this.orders[query.sort].page((listing) => members.has(listing), query);
-    }
-    const order = new SortedList(SORT_KEYS[query.sort]);
-    for (const listing of found) order.add(listing);
-    return order.page(() => true, query);
+    return this.pages.get(query, () => ({ value: this.findPage(query), dependsOn: bearsOn(query) })).value;
   }
 
   count(filter: ListingFilter): number {
-    const matches = listingMatcher(filter);
-    const candidates = this.candidates(filter);
-    if (candidates) return candidates.filter(matches).length;
-    const key = JSON.stringify(filter);
-    const running = this.counts.get(key) ?? { matches, count: this.all().filter(matches).length };
-    this.counts.delete(key);
-    this.counts.set(key, running);
-    if (this.counts.size > KEPT_COUNTS) this.counts.delete(this.counts.keys().next().value as string);
-    return running.count;
+    return (filter.q ? this.textCounts : this.counts).get(filter, () => ({
+      value: (this.candidates(filter) ?? this.all()).filter(listingMatcher(filter)).length,
+      dependsOn: bearsOn(filter),
+    })).value;
   }
 
   /** Listings of the same kind: those of the same boat type first, then the nearest in price. */
@@ -83,6 +78,34 @@ export class ListingIndex extends RecordIndex<Listing> {
       .slice(0, SIMILAR_SHOWN);
   }
 
+  private findPage(query: ListingQuery): Page<Listing> {
+    const matches = listingMatcher(query);
+    const found = this.candidates(query)?.filter(matches);
+    if (!found) return this.walk(matches, query);
+    if (found.length > FEW_CANDIDATES) {
+      const members = new Set(found);
+      return this.walk((listing) => members.has(listing), query);
+    }
+    const order = new SortedList(SORT_KEYS[query.sort]);
+    for (const listing of found) order.add(listing);
+    return order.page(() => true, query);
+  }
+
+  /** An order by price is walked only over the stretch that the price range covers. */
+  private walk(matches: (listing: Listing) => boolean, query: ListingQuery): Page<Listing> {
+    const { sort, minPrice = 0, maxPrice = Infinity, cursor, limit } = query;
+    if (sort === 'newest') return this.orders.newest.page(matches, query);
+    const isRising = sort === 'price_asc';
+    const start = decodeCursor(cursor) ?? [isRising ? minPrice : -maxPrice, ''];
+    // Listings past the range fill the page, which ends the walk, and are then left out.
+    const isPast = ({ price }: Listing): boolean => (isRising ? price > maxPrice : price < minPrice);
+    const entries = this.orders[sort].take((listing) => isPast(listing) || matches(listing), limit + 1, start);
+    return toPage(
+      entries.filter(({ item }) => !isPast(item)),
+      query,
+    );
+  }
+
   /** The only listings that can match, where an index knows them. */
   private candidates({ q, businessId }: ListingFilter): Listing[] | undefined {
     if (q) return listingTextIndex(this).search(q);
@@ -92,13 +115,18 @@ export class ListingIndex extends RecordIndex<Listing> {
   private enter(listing: Listing): void {
     const { businessId } = listing;
     for (const order of Object.values(this.orders)) order.add(listing);
-    for (const running of this.counts.values()) running.count += Number(running.matches(listing));
+    for (const count of this.counts.values()) count.value += Number(count.dependsOn(listing));
     if (businessId) this.stock.set(businessId, (this.stock.get(businessId) ?? new Set()).add(listing));
   }
 
   private withdraw(listing: Listing): void {
     for (const order of Object.values(this.orders)) order.remove(listing);
-    for (const running of this.counts.values()) running.count -= Number(running.matches(listing));
+    for (const count of this.counts.values()) count.value -= Number(count.dependsOn(listing));
     if (listing.businessId) this.stock.get(listing.businessId)?.delete(listing);
   }
+}
+
+/** Any listing bears on a text search, since typos are forgiven only while none matches as typed. */
+function bearsOn(filter: ListingFilter): (listing: Listing) => boolean {
+  return filter.q ? () => true : listingMatcher(filter);
 }
