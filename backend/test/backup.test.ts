@@ -116,6 +116,7 @@ test('a cut-off, damaged, foreign, newer or missing file is refused before anyth
 });
 
 test('a restore needs a stopped server and a database that holds only starter data', async () => {
+  await server.newUser();
   const file = await backUp();
   const target = emptyDatabase({ STARTER_PLACES: 'on' });
   const running = await serve(target);

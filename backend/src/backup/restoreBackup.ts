@@ -65,7 +65,7 @@ async function inspect(file: string): Promise<Contents> {
 /** Every server waits on a change stream nearly all the time, so a few looks find one on any machine. */
 async function isServed(): Promise<boolean> {
   const following = {
-    ns: `${database().databaseName}.$cmd.aggregate`,
+    'command.$db': database().databaseName,
     'cursor.originatingCommand.pipeline.0.$changeStream': { $exists: true },
   };
   const admin = mongoose.connection.getClient().db('admin');
