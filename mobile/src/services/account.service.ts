@@ -11,6 +11,7 @@ import { preferences } from '../store/preferences.store';
 import { accountKey, bulkRows, rows } from '../store/rows';
 import { setSession, useSession } from '../store/session.store';
 import { api } from './api';
+import { eraseDocumentsOf, waitingDocumentCount } from './documents.service';
 import { erasePhotosOf } from './photos.service';
 import { adoptPreferences } from './preferences.service';
 import { eraseSavedFiles, saveFile } from './saveFile';
@@ -52,7 +53,8 @@ export async function downloadMyData(): Promise<void> {
 }
 
 /** Trips, boats, their photos and papers that the server does not have yet. */
-export const unsentCount = (): number => waitingEditCount() + Object.keys(waitingBoatPhotos.get()).length;
+export const unsentCount = (): number =>
+  waitingEditCount() + waitingDocumentCount() + Object.keys(waitingBoatPhotos.get()).length;
 
 /** Edits that never reached the server stay on the device, unseen, until their account signs in again. */
 export async function signOut(): Promise<void> {
@@ -72,7 +74,7 @@ export async function leaveAccount(): Promise<void> {
 
 /** Without an id it erases what the guest left. */
 export async function eraseAccountData(userId: string | undefined): Promise<void> {
-  if (userId) await Promise.allSettled([erasePhotosOf(userId)]);
+  if (userId) await Promise.allSettled([erasePhotosOf(userId), eraseDocumentsOf(userId)]);
   await Promise.allSettled([rows, bulkRows].map((storage) => storage.removeUnder(accountKey(userId))));
 }
 

@@ -15,7 +15,7 @@ export function Menu({ children }: PropsWithChildren): ReactElement {
     <Card className="gap-0 px-0 py-1">
       {Children.toArray(children).map((row, index) => (
         <View key={(row as ReactElement).key}>
-          {index > 0 && <View className="mx-3 h-px bg-line" />}
+          {index > 0 && <View className="mx-3 border-t border-line" />}
           {row}
         </View>
       ))}

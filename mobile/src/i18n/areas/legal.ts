@@ -44,7 +44,7 @@ const es = {
       },
       {
         title: 'Tu ubicación',
-        text: 'Si das permiso, se usa en tu equipo para ordenar por distancia y mostrar tu posición. Llega al servidor solo cuando la guardás como parada, muelle o ubicación de un negocio.',
+        text: 'Si das permiso, se usa en tu equipo para ordenar por distancia y mostrar tu posición. El servidor puede recibirla para ordenar una lista, pero solo la guarda si la usás como parada, muelle o ubicación de un negocio.',
       },
       {
         title: 'Terceros',
@@ -121,7 +121,7 @@ const en: typeof es = {
       },
       {
         title: 'Your location',
-        text: "With your permission it is used on your device to sort by distance and show your position. It reaches the server only when you save it as a stop, a dock or a business's location.",
+        text: "With your permission it is used on your device to sort by distance and show your position. The server may receive it to sort a list, but keeps it only when you save it as a stop, a dock or a business's location.",
       },
       {
         title: 'Third parties',

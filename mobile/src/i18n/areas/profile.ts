@@ -58,7 +58,7 @@ const en: typeof es = {
     subtitle: 'Your account and preferences',
     guest: 'You are not signed in',
     roles: { business: 'Business', moderator: 'Moderator' },
-    mine: 'Mine',
+    mine: 'My things',
     listings: 'My listings',
     reviews: 'My reviews',
     favorites: 'Favourites',

@@ -16,7 +16,12 @@ export default function BlockedScreen(): ReactElement {
       <List
         source={{ items, refresh: refreshAccount }}
         renderItem={({ id, name }) => (
-          <RowCard icon={UserX} accent="slate" title={name} footer={<BlockButton key={id} userId={id} name={name} />} />
+          <RowCard
+            icon={UserX}
+            accent="slate"
+            title={name}
+            trailing={<BlockButton key={id} userId={id} name={name} />}
+          />
         )}
         empty={{ icon: UserX, title: t('block.none'), message: t('block.how') }}
       />

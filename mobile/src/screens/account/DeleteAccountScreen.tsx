@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DeletionForm } from '../../components/account/DeletionForm';
 import { Menu } from '../../components/account/Menu';
@@ -8,7 +8,7 @@ import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { Screen } from '../../components/ui/Screen';
 import { Text } from '../../components/ui/Text';
-import { useGoBack } from '../../hooks/useGoBack';
+import { useLeaveWithAccount } from '../../hooks/useLeaveWithAccount';
 import { serverConfig } from '../../store/serverConfig.store';
 import { useUser } from '../../store/session.store';
 
@@ -18,13 +18,7 @@ export default function DeleteAccountScreen(): ReactElement {
   const navigation = useNavigation();
   const { contactEmail } = serverConfig.useValue();
   const user = useUser();
-  const hadAccount = useRef(false);
-  const goBack = useGoBack();
-  const leave = useEffectEvent(() => navigation.isFocused() && goBack());
-  useEffect(() => {
-    if (hadAccount.current && !user) leave();
-    hadAccount.current = user !== null;
-  }, [user]);
+  useLeaveWithAccount();
   return (
     <Screen title={t('deletion.title')}>
       <Card accent="red">

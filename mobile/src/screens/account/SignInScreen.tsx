@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { AccountEntry } from '../../components/account/AccountEntry';
 import { useGoBack } from '../../hooks/useGoBack';
+import { useLeaveWithAccount } from '../../hooks/useLeaveWithAccount';
 import type { ScreenProps } from '../../navigation/screenTable';
 import { useSession } from '../../store/session.store';
 import type { AccountParams } from '.';
@@ -13,5 +14,6 @@ export default function SignInScreen({ route }: ScreenProps<AccountParams['SignI
   useEffect(() => {
     if (isSignedIn && isFocused) leave();
   }, [isSignedIn, isFocused]);
+  useLeaveWithAccount();
   return isSignedIn ? null : <AccountEntry isNew={route.params?.mode === 'signUp'} />;
 }
