@@ -39,7 +39,7 @@ export function spokenPosition(whereabouts: Whereabouts, language: Language): st
   const { isOld, isRough, ageMs, accuracyM } = whereabouts;
   const angles = degreesAndMinutes(whereabouts).map(({ degrees, minutes, hemisphere }) => {
     const [whole, decimals = ''] = minutes.toFixed(3).split('.');
-    const digits = [...decimals].join(' ');
+    const digits = [...decimals].join('\u00a0');
     return t('position.spokenAngle', { degrees, whole, digits, hemisphere: t(`position.word.${hemisphere}`) });
   });
   const minutes = Math.round(ageMs / MINUTE_MS);

@@ -73,7 +73,7 @@ function Position({ whereabouts }: { whereabouts: Whereabouts }): ReactElement {
       {isRough && <Notice tone="warning" icon={TriangleAlert} message={t('position.rough')} />}
       <View className="flex-row flex-wrap gap-2">
         {actions.map((action) => (
-          <Button key={action.label} compact tone="tinted" className="min-h-12 min-w-[45%] grow" {...action} />
+          <Button key={action.label} compact tone="tinted" className="min-h-12 grow basis-2/5" {...action} />
         ))}
       </View>
     </>

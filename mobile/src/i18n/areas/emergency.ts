@@ -2,7 +2,7 @@ const es = {
   emergency: {
     title: 'Emergencia',
     subtitle: 'Funciona sin datos móviles',
-    vhf: 'Por radio: VHF canal 16',
+    vhf: 'Por radio: VHF\u00a0canal\u00a016',
     callNumber: 'Llamar a {{name}}, {{number}}',
     phone: 'Teléfono',
     read: 'Leer',
@@ -164,7 +164,7 @@ const en: typeof es = {
   emergency: {
     title: 'Emergency',
     subtitle: 'Works without mobile data',
-    vhf: 'By radio: VHF channel 16',
+    vhf: 'By radio: VHF\u00a0channel\u00a016',
     callNumber: 'Call {{name}}, {{number}}',
     phone: 'Phone',
     read: 'Say in Spanish',
