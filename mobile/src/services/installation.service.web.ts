@@ -3,12 +3,7 @@ import { showToast } from '../store/dialogs.store';
 import { useInstallation } from '../store/installation.store';
 import { coalesce } from './coalesce';
 
-const OPEN_TABS_LOCK = 'open-tabs';
-
 let registration: ServiceWorkerRegistration | undefined;
-let hasTyped = false;
-
-window.addEventListener('input', () => (hasTyped = true), { capture: true, once: true });
 
 window.addEventListener('beforeinstallprompt', (event) => {
   const addToHomeScreen = (): void => {
@@ -26,38 +21,25 @@ export const keepInstalled = coalesce(async () => {
   else await register().catch(() => useInstallation.setState({ app: 'failed' }));
 });
 
+/** A new release waits until the user asks for it or every tab is closed, so it never interrupts anyone. */
 async function register(): Promise<void> {
-  const isFirst = !registration;
   const current = (registration = await navigator.serviceWorker.register('/sw.js'));
   const report = (): void => {
-    useInstallation.setState({
-      app: current.active ? 'stored' : current.installing || current.waiting ? 'storing' : 'failed',
-    });
-    const { active, waiting } = current;
-    if (active && waiting) offerRelease(() => switchTo(waiting, () => true));
+    const { active, installing, waiting } = current;
+    useInstallation.setState({ app: active ? 'stored' : (installing ?? waiting) ? 'storing' : 'failed' });
+    if (active && waiting) offerRelease(() => switchTo(waiting));
   };
   const follow = (): void => current.installing?.addEventListener('statechange', report);
   current.onupdatefound = follow;
   follow();
-  if (isFirst) await joinOpenTabs(current);
   report();
-}
-
-/** A release found on an earlier visit is taken up at launch, unless that would disturb someone. */
-async function joinOpenTabs({ active, waiting }: ServiceWorkerRegistration): Promise<void> {
   void askToPersist();
-  // Another tab took up a release. This one goes on as it is until its user agrees.
-  if (active) navigator.serviceWorker.oncontrollerchange = () => offerRelease(reload);
-  const { held = [] } = await navigator.locks.query();
-  void navigator.locks.request(OPEN_TABS_LOCK, { mode: 'shared' }, () => new Promise(() => {}));
-  const isAlone = !held.some((lock) => lock.name === OPEN_TABS_LOCK);
-  const isIdle = (): boolean => !hasTyped && window.location.pathname !== '/emergency';
-  if (active && waiting && isAlone && isIdle()) switchTo(waiting, isIdle);
 }
 
-function switchTo(worker: ServiceWorker, mayReload: () => boolean): void {
-  if (worker.state !== 'installed') return reload();
-  worker.addEventListener('statechange', () => worker.state === 'activated' && mayReload() && reload());
+function switchTo(worker: ServiceWorker): void {
+  // Another tab may have let it in already.
+  if (worker.state === 'activated' || worker.state === 'redundant') return window.location.reload();
+  worker.addEventListener('statechange', () => worker.state === 'activated' && window.location.reload());
   worker.postMessage({ type: 'SKIP_WAITING' });
 }
 
@@ -72,8 +54,4 @@ function offerRelease(takeUpRelease: () => void): void {
 async function askToPersist(): Promise<void> {
   const persistent = await navigator.storage?.persist?.().catch(() => false);
   useInstallation.setState({ persistent: persistent ?? false });
-}
-
-function reload(): void {
-  window.location.reload();
 }
