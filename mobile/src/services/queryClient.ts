@@ -27,7 +27,10 @@ let storeTimer: ReturnType<typeof setTimeout> | undefined;
 // The cache belongs to one account: it is emptied and read anew when another takes over.
 watchAccount((userId) => {
   clearTimeout(storeTimer);
-  if (rowKey) {
+  if (rowKey === accountKey(undefined, 'queries')) {
+    // A guest saw only what is public. It stays on screen, so the action that asked for sign-in can go on.
+    void queryClient.invalidateQueries();
+  } else if (rowKey) {
     queryClient.removeQueries({ type: 'inactive' });
     void queryClient.resetQueries();
   }
