@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { button, field, heading, openTab, signIn, text } from './support/app';
 import { expect, test } from './support/fixtures';
-import { addStop, costLines, fillStage, putBoat, stage, total } from './support/trips';
+import { addStop, costLines, fillStage, putBoat, radio, stage, total } from './support/trips';
 
 // The phone is far from the Delta, whose clocks the plan must still follow.
 test.use({
@@ -17,6 +17,7 @@ test('plan, cost and share a four-stop day with one place closed on arrival', as
   await signIn(page, account);
   await openTab(page, 'Salidas');
   await button(page, 'Nueva salida').click();
+  await radio(page, 'La Garza').click();
   for (const name of ['Guardería Maqueta', 'Parador Fantasía', 'Cantina de Ensayo', 'Mirador Ilusorio']) {
     await addStop(page, name);
   }

@@ -90,6 +90,7 @@ test('a trip by three real places is picked from list and map, reordered, and sh
   await signIn(page, account);
   await openTab(page, 'Salidas');
   await button(page, 'Nueva salida').click();
+  await radio(page, 'La Garza').click();
   await addStop(page, WALSH);
   await addStop(page, CARPINCHO);
   await button(page, 'Agregar parada').click();
@@ -100,7 +101,7 @@ test('a trip by three real places is picked from list and map, reordered, and sh
 
   await dragStage(page, MUSEUM, CARPINCHO);
   await expectStages(page, [WALSH, MUSEUM, CARPINCHO]);
-  await expect(text(page, /^[\d,]+ km · /)).toHaveText(['4,2 km · 7 min · 2,3 L', '1,9 km · 3 min · 1,0 L']);
+  await expect(text(page, /^[\d,]+\skm\s·/)).toHaveText(['4,2 km · 7 min · 2,3 L', '1,9 km · 3 min · 1,0 L']);
 
   await stage(page, WALSH).getByRole('button').click();
   await button(page, 'Mover después').click();

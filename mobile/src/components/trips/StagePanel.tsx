@@ -27,7 +27,7 @@ const FIELDS = stageInputSchema.pick({
   otherCost: true,
   stayMinutes: true,
 }).shape;
-const HALF = 'grow basis-[8rem]';
+const HALF = 'max-w-full grow basis-[8rem]';
 
 interface Props {
   editor: TripEditor;

@@ -23,7 +23,7 @@ const FIELDS = tripInputSchema.pick({
   people: true,
   fuelPricePerLitre: true,
 }).shape;
-const HALF = 'grow basis-[10rem]';
+const HALF = 'max-w-full grow basis-[10rem]';
 
 export function TripDetails({ editor }: { editor: TripEditor }): ReactElement {
   const { t } = useTranslation();
