@@ -44,7 +44,7 @@ export function Shortcuts(): ReactElement {
       {useTailoring().shortcuts.map((name) => {
         const { icon, accent, target } = TILES[name];
         return (
-          <Touchable key={name} onPress={() => open(target)} className="min-w-[33%] grow items-center gap-1.5 px-1">
+          <Touchable key={name} onPress={() => open(target)} className="w-1/3 items-center gap-1.5">
             <LinearGradient
               colors={[ACCENTS[accent].bright, ACCENTS[accent].light]}
               start={{ x: 0, y: 0 }}
@@ -53,7 +53,9 @@ export function Shortcuts(): ReactElement {
             >
               <Icon icon={icon} color="on-header" size={26} />
             </LinearGradient>
-            <Text variant="label">{t(`home.shortcut.${name}`)}</Text>
+            <Text variant="label" maxFontSizeMultiplier={1.4} className="text-center">
+              {t(`home.shortcut.${name}`)}
+            </Text>
           </Touchable>
         );
       })}

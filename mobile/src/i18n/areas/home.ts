@@ -60,7 +60,7 @@ const es = {
     sellWhat: 'Una lancha, un motor, un par de remos.',
     recent: {
       title: 'Visto hace poco',
-      empty: 'Los lugares, negocios y publicaciones que abras quedan acá.',
+      empty: 'Lo que abras queda a mano acá.',
       clear: 'Borrar',
     },
     guest: {
@@ -123,7 +123,7 @@ const es = {
       lunch: 'Almuerzo en {{place}}',
       sights: 'Paseo a {{place}}',
       beach: 'Tarde en {{place}}',
-      marinas: 'De amarra en amarra por {{place}}',
+      marinas: 'Vuelta por {{place}}',
     },
     extent: '{{stops}} paradas · ≈\u00a0{{distance}}',
     stop: 'Parada {{number}}',
@@ -191,7 +191,7 @@ const en: typeof es = {
     sellWhat: 'A boat, an engine, a pair of oars.',
     recent: {
       title: 'Recently viewed',
-      empty: 'The places, businesses and listings that you open stay here.',
+      empty: 'What you open stays at hand here.',
       clear: 'Clear',
     },
     guest: {
@@ -254,7 +254,7 @@ const en: typeof es = {
       lunch: 'Lunch at {{place}}',
       sights: 'A visit to {{place}}',
       beach: 'An afternoon at {{place}}',
-      marinas: 'Dock to dock by {{place}}',
+      marinas: 'A cruise past {{place}}',
     },
     extent: '{{stops}} stops · ≈\u00a0{{distance}}',
     stop: 'Stop {{number}}',

@@ -40,26 +40,20 @@ function ListingBlock({ title, listings, condition }: Props): ReactElement | nul
   const blocked = useBlockedIds();
   const shown = listings?.filter(({ sellerId }) => !blocked.has(sellerId));
   if (!shown) return null;
+  if (!shown.length) {
+    const sell = (): void => navigation.navigate('ListingEditor');
+    return <LinkCard icon={Tag} accent="amber" title={t('home.sell')} subtitle={t('home.sellWhat')} onPress={sell} />;
+  }
   const openMarket = (): void => navigation.navigate('Tabs', { screen: 'Market', params: { condition } });
   return (
-    <Block title={title} accent="amber" onSeeAll={shown.length ? openMarket : undefined}>
-      {shown.length ? (
-        <Carousel>
-          {shown.map((listing) => (
-            <View key={listing.id} className="w-44">
-              <ListingCard listing={listing} />
-            </View>
-          ))}
-        </Carousel>
-      ) : (
-        <LinkCard
-          icon={Tag}
-          accent="amber"
-          title={t('home.sell')}
-          subtitle={t('home.sellWhat')}
-          onPress={() => navigation.navigate('ListingEditor')}
-        />
-      )}
+    <Block title={title} accent="amber" onSeeAll={openMarket}>
+      <Carousel>
+        {shown.map((listing) => (
+          <View key={listing.id} className="w-40">
+            <ListingCard listing={listing} />
+          </View>
+        ))}
+      </Carousel>
     </Block>
   );
 }
