@@ -192,6 +192,28 @@ test('the directory sorts by rating, and by distance only with location', async 
   await expect(card(located, 'Lejano')).toContainText('13,3 km');
 });
 
+test('a moderator adds a place with no owner and no contacts, and corrects it', async ({ page, server }) => {
+  await signIn(page, await server.moderator());
+  await fromProfile(page, /^Moderación/);
+  await button(page, 'Agregar lugar').click();
+  await choice(page, 'Punto de interés').click();
+  await field(page, 'Nombre').fill('Mirador');
+  await button(page, 'Guardar').click();
+  await expect(text(page, 'Marcá el punto en el mapa.')).toBeVisible();
+  await field(page, 'Coordenadas o enlace de un mapa').fill('-34.3989, -58.57298');
+  await button(page, 'Guardar').click();
+
+  await button(page, 'Editar negocio').click();
+  await field(page, 'Nombre').fill('Mirador del Sarmiento');
+  await choice(page, 'Baños: Sí').click();
+  await button(page, 'Guardar').click();
+
+  await expect(heading(page, 'Mirador del Sarmiento')).toBeVisible();
+  expect((await server.guest.get('/businesses?section=places')).items).toMatchObject([
+    { name: 'Mirador del Sarmiento', hasOwner: false, amenities: { toilets: true }, lat: -34.3989 },
+  ]);
+});
+
 test.describe('on the demo data', () => {
   test.use({ demo: true, viewport: { width: 360, height: 740 } });
 

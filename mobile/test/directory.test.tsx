@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
 import { aBusiness, aUser } from '../../shared/test/factories';
 import { goTo, openApp } from './support/openApp';
@@ -26,8 +26,12 @@ const review = {
 };
 
 const pageOf = (...items) => ({ items, nextCursor: null });
-const press = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }));
 const sent = (standIn, name) => standIn.requests.filter((request) => request.name === name);
+
+async function press(name, role = 'button') {
+  const control = await screen.findByRole(role, { name });
+  await act(async () => fireEvent.press(control));
+}
 
 test('a card calls, and a business never opened before opens without signal', async () => {
   const standIn = await openApp({ businesses: [workshop] });
@@ -107,7 +111,13 @@ test('reviews are listed in the order asked for, and among my own', async () => 
 test('a rental shows its lowest price, and a price typed in dollars changes the currency', async () => {
   const prices = { pricePerHour: 9000, priceHalfDay: null, priceDay: 40000, currency: 'ARS' };
   const kayak = { id: 'kayak', businessId: 'rental', name: 'Doble', boatType: 'kayak', capacity: 2, photoUrl: null };
-  const company = aBusiness({ id: 'rental', category: 'rental', ownerId: ana.id, fleet: [{ ...kayak, ...prices }] });
+  const company = aBusiness({
+    id: 'rental',
+    category: 'rental',
+    ownerId: ana.id,
+    rejectionReason: null,
+    fleet: [{ ...kayak, ...prices }],
+  });
   const standIn = await openApp({
     user: ana,
     businesses: [company],
