@@ -27,7 +27,7 @@ export function BusinessActions({ business }: { business: Business }): ReactElem
           onPress={() => navigation.navigate('Storefront', { businessId: id })}
         />
       )}
-      <AddToTripButton business={business} className="grow" />
+      <AddToTripButton business={business} className="min-w-32 flex-1" />
       <FavoriteButton targetType="business" targetId={id} />
       <IconButton icon={Share2} label={t('common.share')} onPress={share} />
     </>

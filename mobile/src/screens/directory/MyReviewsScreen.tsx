@@ -41,7 +41,8 @@ function OwnReviewCard({ review }: { review: OwnReview }): ReactElement {
         compact
         tone="tinted"
         icon={Pencil}
-        label={t('reviews.edit')}
+        label={t('common.edit')}
+        spokenLabel={t('reviews.edit')}
         onPress={() => navigation.navigate('ReviewForm', { businessId })}
       />
       {businessName !== null && (
