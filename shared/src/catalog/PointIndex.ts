@@ -1,4 +1,4 @@
-import { distanceKm, KM_PER_DEGREE, type Point } from '../rules/geo';
+import { distanceKm, KM_PER_DEGREE, longitudeScale, type Point } from '../rules/geo';
 
 interface Located extends Point {
   id: string;
@@ -6,51 +6,68 @@ interface Located extends Point {
 
 /** The closest items seen so far, nearest first; ids break ties. */
 class Closest<Item extends Located> {
-  private readonly entries: { km: number; item: Item }[] = [];
+  readonly items: Item[] = [];
+  private readonly kms: number[] = [];
 
-  constructor(private readonly limit: number) {}
+  constructor(
+    private readonly origin: Point,
+    private readonly limit: number,
+  ) {}
 
   /** Nothing farther than this can still get in. */
   get reachKm(): number {
-    return this.entries[this.limit - 1]?.km ?? Infinity;
+    return this.kms.length < this.limit ? Infinity : (this.kms[this.limit - 1] as number);
   }
 
-  get items(): Item[] {
-    return this.entries.map((entry) => entry.item);
-  }
-
-  offer(item: Item, km: number): void {
-    let index = this.entries.length;
+  offer(item: Item): void {
+    const { items, kms } = this;
+    const km = distanceKm(this.origin, item);
+    let index = items.length;
     for (; index > 0; index--) {
-      const other = this.entries[index - 1] as { km: number; item: Item };
-      if (other.km < km || (other.km === km && other.item.id < item.id)) break;
+      const [otherKm, other] = [kms[index - 1] as number, items[index - 1] as Item];
+      if (otherKm < km || (otherKm === km && other.id < item.id)) break;
+      if (index < this.limit) this.place(index, other, otherKm);
     }
-    this.entries.splice(index, 0, { km, item });
-    if (this.entries.length > this.limit) this.entries.pop();
+    if (index < this.limit) this.place(index, item, km);
+  }
+
+  private place(index: number, item: Item, km: number): void {
+    this.items[index] = item;
+    this.kms[index] = km;
   }
 }
+
+/**
+ * Within `FLAT_KM`, and away from the poles and the date line, a distance on a flat map is right to this share.
+ * That settles most items without trigonometry.
+ */
+const FLAT_ERROR = 0.02;
+const FLAT_KM = 20;
 
 /** Points in order of latitude, so that a search starts beside its origin and stops once out of reach. */
 export class PointIndex<Item extends Located> {
   private readonly items: Item[] = [];
+  // Copies, so that a sweep reads memory in a row instead of visiting each record.
+  private readonly lats: number[] = [];
+  private readonly lngs: number[] = [];
 
   static nearest<Item extends Located>(
-    pointIndexes: readonly PointIndex<Item>[],
+    indexes: readonly PointIndex<Item>[],
     origin: Point,
     limit: number,
     accepts: (item: Item) => boolean,
   ): Item[] {
     if (limit === Infinity) {
-      return pointIndexes
-        .flatMap((points) => points.items.filter(accepts))
+      return indexes
+        .flatMap((index) => index.items.filter(accepts))
         .map((item) => ({ item, km: distanceKm(origin, item) }))
         .sort((a, b) => a.km - b.km || (a.item.id < b.item.id ? -1 : 1))
         .map((entry) => entry.item);
     }
-    const closest = new Closest<Item>(limit);
-    for (const points of pointIndexes) {
-      points.sweep(origin, closest.reachKm, (item, km) => {
-        if (accepts(item)) closest.offer(item, km);
+    const closest = new Closest<Item>(origin, limit);
+    for (const index of indexes) {
+      index.sweep(origin, closest.reachKm, (item) => {
+        if (accepts(item)) closest.offer(item);
         return closest.reachKm;
       });
     }
@@ -58,46 +75,56 @@ export class PointIndex<Item extends Located> {
   }
 
   add(item: Item): void {
-    this.items.splice(this.indexAt(item.lat), 0, item);
+    const index = this.indexAt(item.lat);
+    this.items.splice(index, 0, item);
+    this.lats.splice(index, 0, item.lat);
+    this.lngs.splice(index, 0, item.lng);
   }
 
   remove(item: Item): void {
     const index = this.items.indexOf(item, this.indexAt(item.lat));
-    if (index >= 0) this.items.splice(index, 1);
+    if (index >= 0) for (const column of [this.items, this.lats, this.lngs]) column.splice(index, 1);
   }
 
+  /** `radiusKm` must be under 20. */
   within(origin: Point, radiusKm: number, limit: number): { count: number; nearest: Item[] } {
-    const closest = new Closest<Item>(limit);
+    const closest = new Closest<Item>(origin, limit);
     let count = 0;
-    this.sweep(origin, radiusKm, (item, km) => {
+    this.sweep(origin, radiusKm, (item, flatKm) => {
+      if (flatKm > radiusKm * (1 - FLAT_ERROR) && distanceKm(origin, item) > radiusKm) return radiusKm;
       count++;
-      if (km <= closest.reachKm) closest.offer(item, km);
+      if (flatKm <= closest.reachKm * (1 + FLAT_ERROR)) closest.offer(item);
       return radiusKm;
     });
     return { count, nearest: closest.items };
   }
 
-  /** Visits the items within reach, north then south of the origin. Each visit returns the reach from then on. */
-  private sweep(origin: Point, initialReachKm: number, visit: (item: Item, km: number) => number): void {
-    const start = this.indexAt(origin.lat);
-    let reachKm = initialReachKm;
-    for (const step of [1, -1]) {
-      for (let index = step > 0 ? start : start - 1; index >= 0 && index < this.items.length; index += step) {
-        const item = this.items[index] as Item;
-        // The margin keeps rounding from cutting off an item exactly at the edge.
-        if (Math.abs(item.lat - origin.lat) * KM_PER_DEGREE > reachKm + 1e-6) break;
-        const km = distanceKm(origin, item);
-        if (km <= reachKm) reachKm = visit(item, km);
-      }
+  /** Visits every item that may be within reach, outwards by latitude. Each visit returns the reach from then on. */
+  private sweep(origin: Point, initialReachKm: number, visit: (item: Item, flatKm: number) => number): void {
+    const { lats, lngs } = this;
+    const scale = longitudeScale(origin);
+    let north = this.indexAt(origin.lat);
+    let south = north - 1;
+    for (let reachKm = initialReachKm; south >= 0 || north < lats.length;) {
+      const goesNorth =
+        south < 0 ||
+        (north < lats.length && (lats[north] as number) - origin.lat < origin.lat - (lats[south] as number));
+      const index = goesNorth ? north++ : south--;
+      const northKm = ((lats[index] as number) - origin.lat) * KM_PER_DEGREE;
+      const looseReachKm = reachKm * (1 + FLAT_ERROR);
+      if (Math.abs(northKm) > looseReachKm) return;
+      const eastKm = ((lngs[index] as number) - origin.lng) * scale * KM_PER_DEGREE;
+      const flatKm = Math.sqrt(northKm * northKm + eastKm * eastKm);
+      if (flatKm <= looseReachKm || reachKm > FLAT_KM) reachKm = visit(this.items[index] as Item, flatKm);
     }
   }
 
   private indexAt(lat: number): number {
     let low = 0;
-    let high = this.items.length;
+    let high = this.lats.length;
     while (low < high) {
       const middle = (low + high) >>> 1;
-      if ((this.items[middle] as Item).lat < lat) low = middle + 1;
+      if ((this.lats[middle] as number) < lat) low = middle + 1;
       else high = middle;
     }
     return low;

@@ -19,15 +19,20 @@ export class SortedList<Item> {
     if (this.entries[index]?.item === item) this.entries.splice(index, 1);
   }
 
-  /** The first `limit` matching entries that come after a key. */
-  take(matches: (item: Item) => boolean, limit = Infinity, after?: SortKey): Keyed<Item>[] {
+  /** The first `limit` matching entries that come after one key and not after another. */
+  take(matches: (item: Item) => boolean, limit = Infinity, after?: SortKey, upTo?: SortKey): Keyed<Item>[] {
     const found: Keyed<Item>[] = [];
     const { entries } = this;
-    for (let index = this.indexAfter(after); index < entries.length && found.length < limit; index++) {
+    const end = upTo ? this.indexAfter(upTo) : entries.length;
+    for (let index = this.indexAfter(after); index < end && found.length < limit; index++) {
       const entry = entries[index] as Keyed<Item>;
       if (matches(entry.item)) found.push(entry);
     }
     return found;
+  }
+
+  countBetween(after: SortKey, upTo: SortKey): number {
+    return this.indexAfter(upTo) - this.indexAfter(after);
   }
 
   page(matches: (item: Item) => boolean, query: PageQuery): Page<Item> {

@@ -17,6 +17,7 @@ interface Props {
   hasBack: boolean;
 }
 
+/** Its text grows only a little with the user's text size, or it would leave no room for the screen. */
 export function Header({ title, subtitle, hasBack, children }: PropsWithChildren<Props>): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -33,12 +34,16 @@ export function Header({ title, subtitle, hasBack, children }: PropsWithChildren
             aria-level={1}
             numberOfLines={3}
             maxFontSizeMultiplier={1.4}
-            className="text-on-header"
+            className="text-on-header web:text-[min(1.25rem,22px)] web:leading-[28px]"
           >
             {title}
           </Text>
           {subtitle ? (
-            <Text variant="caption" maxFontSizeMultiplier={1.4} className="text-on-header-muted">
+            <Text
+              variant="caption"
+              maxFontSizeMultiplier={1.4}
+              className="text-on-header-muted web:text-[min(0.75rem,15px)] web:leading-[1.35]"
+            >
               {subtitle}
             </Text>
           ) : null}
@@ -49,7 +54,7 @@ export function Header({ title, subtitle, hasBack, children }: PropsWithChildren
           className="min-h-12 flex-row items-center gap-1.5 rounded-control border-2 border-white bg-emergency px-2.5"
         >
           <Icon icon={LifeBuoy} color="on-header" size={18} />
-          <Text variant="label" maxFontSizeMultiplier={1.4} className="text-on-header">
+          <Text variant="label" maxFontSizeMultiplier={1.4} className="text-on-header web:text-[min(0.875rem,16px)]">
             {t('common.sos')}
           </Text>
         </Touchable>
