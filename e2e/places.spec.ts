@@ -71,7 +71,7 @@ test.describe('with location', () => {
     await signIn(page, boater);
     await page.goto('/places');
 
-    await expect(text(page, '≈ 21 min · 7,0 L desde acá')).toBeVisible();
+    await expect(text(page, /21\smin · 7,0\sL desde\sacá/)).toBeVisible();
     await button(page, /Agregar a una salida/).click();
     await page.getByRole('dialog').getByText('Sábado de río').click();
 
