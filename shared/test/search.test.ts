@@ -88,6 +88,13 @@ test('a name ranks above a zone, a whole word above a prefix, and many good revi
   expect(found('toro')).toEqual(['Toro probado', 'Toro nuevo', 'En la zona', 'Toronja']);
 });
 
+test('every word must match, whatever was searched just before', () => {
+  const { found } = catalogOf([{ name: 'Sauce Alto' }, { name: 'Sauce Bajo' }, { name: 'Ceibo Alto' }]);
+  expect(found('ceibo')).toEqual(['Ceibo Alto']);
+  expect(found('sauce alto')).toEqual(['Sauce Alto']);
+  expect(found('bajo ceibo alto')).toEqual([]);
+});
+
 test('a near spelling is left out while any group has the word as typed', () => {
   const { found } = catalogOf([{ name: 'La Plancha' }], [{ title: 'Lancha open' }]);
   expect(found('lancha')).toEqual(['Lancha open']);

@@ -21,12 +21,17 @@ export type Spelling = 'as_typed' | 'with_typos';
 interface Entry<Item> extends SearchText {
   item: Item;
   standing: number;
+  /** The last pass over a query's word that reached it, with its cost before and after that word. */
+  pass: number;
+  costBefore: number;
+  cost: number;
 }
 
-/** Lower is a better match. */
+/** The entries that hold a word. A lower cost is a better match. */
 type Costs<Item> = Map<Entry<Item>, number>;
 
 const COST = { prefix: 2, details: 1, typo: 4 };
+const UNMATCHED = 1000;
 const REMEMBERED_QUERIES = 2000;
 export const BEST_MATCHES = 20;
 
@@ -35,6 +40,7 @@ export class TextIndex<Item extends { id: string }> {
   private readonly entries = new Map<string, Entry<Item>>();
   private readonly byWord = new SearchableMap<Costs<Item>>();
   private readonly remembered = new Map<string, { words: string[]; spelling: Spelling; best: Entry<Item>[] }>();
+  private passes = 0;
 
   constructor(
     records: RecordIndex<Item>,
@@ -47,8 +53,8 @@ export class TextIndex<Item extends { id: string }> {
   search(text: string): Item[] {
     const words = queryWords(text);
     const asTyped = this.match(words, 'as_typed');
-    const matches = asTyped.size ? asTyped : this.match(words, 'with_typos');
-    return [...matches].sort(byMerit).map(([entry]) => entry.item);
+    const matches = asTyped.length ? asTyped : this.match(words, 'with_typos');
+    return matches.sort(byMerit).map((entry) => entry.item);
   }
 
   /** The first few matches of `queryWords`. They are remembered, so a common word is not ranked on each request. */
@@ -57,7 +63,7 @@ export class TextIndex<Item extends { id: string }> {
     const known = this.remembered.get(key) ?? {
       words,
       spelling,
-      best: firstInOrder(this.match(words, spelling), BEST_MATCHES, byMerit).map(([entry]) => entry),
+      best: firstInOrder(this.match(words, spelling), BEST_MATCHES, byMerit),
     };
     // Moving it to the end leaves the least recently asked first in line to be dropped.
     this.remembered.delete(key);
@@ -67,21 +73,27 @@ export class TextIndex<Item extends { id: string }> {
     return known.best.map((entry) => entry.item);
   }
 
-  private match(words: readonly string[], spelling: Spelling): Costs<Item> {
-    let matches: Costs<Item> | undefined;
-    for (const word of words) {
-      const narrowed: Costs<Item> = new Map();
+  /** Keeps its tally on the entries, since filling a map for each word is the slow part with a common one. */
+  private match(words: readonly string[], spelling: Spelling): Entry<Item>[] {
+    let matches: Entry<Item>[] = [];
+    for (const [index, word] of words.entries()) {
+      const pass = ++this.passes;
+      matches = [];
       for (const [holders, wordCost] of this.lookUp(word, spelling)) {
-        for (const [entry, fieldCost] of holders) {
-          const soFar = matches ? matches.get(entry) : 0;
-          if (soFar === undefined) continue;
-          narrowed.set(entry, Math.min(narrowed.get(entry) ?? Infinity, soFar + wordCost + fieldCost));
-        }
+        holders.forEach((fieldCost, entry) => {
+          if (entry.pass !== pass) {
+            if (index > 0 && entry.pass !== pass - 1) return;
+            entry.pass = pass;
+            entry.costBefore = index > 0 ? entry.cost : 0;
+            entry.cost = UNMATCHED;
+            matches.push(entry);
+          }
+          entry.cost = Math.min(entry.cost, entry.costBefore + wordCost + fieldCost);
+        });
       }
-      matches = narrowed;
-      if (!matches.size) break;
+      if (!matches.length) break;
     }
-    return matches ?? new Map();
+    return matches;
   }
 
   private lookUp(word: string, spelling: Spelling): [holders: Costs<Item>, cost: number][] {
@@ -103,14 +115,16 @@ export class TextIndex<Item extends { id: string }> {
       return;
     }
     if (known) this.remove(known);
-    if (text) this.add({ title: text.title, details: text.details, item, standing: this.source.standingOf(item) });
+    if (!text) return;
+    const { title, details } = text;
+    this.add({ title, details, item, standing: this.source.standingOf(item), pass: 0, costBefore: 0, cost: 0 });
   }
 
   private add(entry: Entry<Item>): void {
     const costs = wordCosts(entry);
     this.entries.set(entry.item.id, entry);
     for (const [word, cost] of costs) this.byWord.fetch(word, () => new Map()).set(entry, cost);
-    this.forgetQueriesFor([...costs.keys()]);
+    if (this.remembered.size) this.forgetQueriesFor([...costs.keys()]);
   }
 
   private remove(entry: Entry<Item>): void {
@@ -135,11 +149,12 @@ export class TextIndex<Item extends { id: string }> {
 }
 
 function wordCosts({ title, details }: SearchText): Map<string, number> {
-  const costs = new Map(wordsIn(details).map((word) => [word, COST.details]));
+  const costs = new Map<string, number>();
+  for (const word of wordsIn(details)) costs.set(word, COST.details);
   for (const word of wordsIn(title)) costs.set(word, 0);
   return costs;
 }
 
-function byMerit<Item extends { id: string }>(a: [Entry<Item>, number], b: [Entry<Item>, number]): number {
-  return a[1] - b[1] || b[0].standing - a[0].standing || (a[0].item.id < b[0].item.id ? -1 : 1);
+function byMerit<Item extends { id: string }>(a: Entry<Item>, b: Entry<Item>): number {
+  return a.cost - b.cost || b.standing - a.standing || (a.item.id < b.item.id ? -1 : 1);
 }

@@ -3,9 +3,9 @@ import { foldText } from '../rules/text';
 const MAX_QUERY_WORDS = 8;
 const FILLERS = new Set('al con de del el en la las los mi para por tu un una and for in my of the to your'.split(' '));
 
-/** The distinct words of a text without accents, case or plural, so that "Motores" and "motor" are one. */
+/** The words of a text without accents, case or plural, so that "Motores" and "motor" are one. */
 export function wordsIn(text: string): string[] {
-  return [...new Set(foldedWords(text).map(singular))];
+  return foldedWords(text).map(singular);
 }
 
 /** The words that a match must have. Fillers and lone letters count only when there is nothing else. */
