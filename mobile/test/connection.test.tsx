@@ -2,13 +2,15 @@ import { tripInputSchema } from '@delta/shared/schemas/trip';
 import NetInfo from '@react-native-community/netinfo';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
-import { aBusiness, aUser, tripInput } from '../../shared/test/factories';
+import { aBusiness, aListing, aUser, tripInput } from '../../shared/test/factories';
 import { signIn } from '../src/services/account.service';
 import { api, http } from '../src/services/api';
 import { refreshCatalog } from '../src/services/catalog.service';
 import { newId } from '../src/services/ids';
+import { queryClient } from '../src/services/queryClient';
 import { catchUp } from '../src/services/startup';
 import { syncRecords, useSyncedState, waitingEditCount, writeRecord } from '../src/services/sync.service';
+import { setSession } from '../src/store/session.store';
 import { goTo, openApp } from './support/openApp';
 import { Refusal } from './support/standIn';
 
@@ -114,6 +116,21 @@ test("A is warned before signing out; B neither sees nor sends A's edit, which s
   await enterAs(ana);
   const senders = standIn.requests.filter(({ name }) => name === 'putTrip').map(({ headers }) => headers.Authorization);
   expect(senders).toEqual([`Bearer ${ana.id}`]);
+});
+
+test("what a guest was reading stays through sign-in, but one account's reads never reach the next", async () => {
+  const listing = aListing({ description: 'Con tráiler' });
+  const heldListings = () => queryClient.getQueriesData({ queryKey: ['getListing'] }).flatMap(([, data]) => data ?? []);
+  const standIn = await openApp({ listings: [listing] });
+  await goTo('Listing', { id: listing.id });
+  await screen.findByText('Con tráiler');
+  standIn.reachable = false;
+
+  await act(() => setSession({ user: aUser(), token: 'ana' }));
+  expect(heldListings()).toMatchObject([{ id: listing.id }]);
+
+  await act(() => setSession({ user: aUser(), token: 'beto' }));
+  expect(heldListings()).toEqual([]);
 });
 
 test('a Wi-Fi login page with status 200 counts as offline, and stored data and the outbox stay', async () => {
