@@ -63,8 +63,7 @@ export class TextIndex<Item extends { id: string }> {
     const known = this.remembered.get(key) ?? {
       words,
       spelling,
-      // Records arrive oldest first, and the newest listings rank first: from that end, few displace another.
-      best: firstInOrder(this.match(words, spelling).reverse(), BEST_MATCHES, byMerit),
+      best: firstInOrder(this.match(words, spelling), BEST_MATCHES, byMerit),
     };
     // Moving it to the end leaves the least recently asked first in line to be dropped.
     this.remembered.delete(key);
