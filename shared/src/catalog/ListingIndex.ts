@@ -1,7 +1,8 @@
 import type { Listing, ListingFilter, ListingQuery, ListingSort } from '../schemas/listing';
 import type { Page } from '../schemas/query';
+import { firstInOrder } from './firstInOrder';
 import { listingMatcher } from './listingFilter';
-import { decodeCursor, toPage, type SortKey } from './paging';
+import { compareKeys, decodeCursor, toPage, type SortKey } from './paging';
 import { RecentAnswers } from './RecentAnswers';
 import { RecordIndex } from './RecordIndex';
 import { SortedList } from './SortedList';
@@ -9,12 +10,14 @@ import { listingTextIndex } from './textIndexes';
 
 const SORT_KEYS: Record<ListingSort, (listing: Listing) => SortKey> = {
   newest: ({ createdAt, id }) => [-Date.parse(createdAt), id],
-  price_asc: ({ price, id }) => [price, id],
-  price_desc: ({ price, id }) => [-price, id],
+  price_asc: ({ currency, price, id }) => [currency, price, id],
+  price_desc: ({ currency, price, id }) => [currency, -price, id],
 };
 
 /** Up to this many candidates, sorting them beats walking a whole order in search of them. */
 const FEW_CANDIDATES = 1000;
+/** Sorts after every id. */
+const LAST_ID = '\uffff';
 const KEPT_ANSWERS = 200;
 const SIMILAR_SHOWN = 6;
 const SIMILAR_CONSIDERED = 30;
@@ -67,7 +70,7 @@ export class ListingIndex extends RecordIndex<Listing> {
     const isSameKind = ({ id, kind }: Listing): boolean => kind === listing.kind && id !== listing.id;
     const isComparable = (other: Listing): boolean => isSameKind(other) && other.currency === listing.currency;
     const neighbours = (['price_asc', 'price_desc'] as const).flatMap((sort) =>
-      this.orders[sort].take(isComparable, SIMILAR_CONSIDERED, [SORT_KEYS[sort](listing)[0] as number, '']),
+      this.orders[sort].take(isComparable, SIMILAR_CONSIDERED, SORT_KEYS[sort]({ ...listing, id: '' })),
     );
     const newest = this.orders.newest.take(isSameKind, SIMILAR_SHOWN);
     const typeGap = ({ boatType }: Listing): number => Number(boatType !== listing.boatType);
@@ -91,17 +94,26 @@ export class ListingIndex extends RecordIndex<Listing> {
     return order.page(() => true, query);
   }
 
-  /** An order by price is walked only over the stretch that the price range covers. */
   private walk(matches: (listing: Listing) => boolean, query: ListingQuery): Page<Listing> {
-    const { sort, minPrice = 0, maxPrice = Infinity, cursor, limit } = query;
-    if (sort === 'newest') return this.orders.newest.page(matches, query);
-    const isRising = sort === 'price_asc';
-    const start = decodeCursor(cursor) ?? [isRising ? minPrice : -maxPrice, ''];
-    // Listings past the range fill the page, which ends the walk, and are then left out.
-    const isPast = ({ price }: Listing): boolean => (isRising ? price > maxPrice : price < minPrice);
-    const entries = this.orders[sort].take((listing) => isPast(listing) || matches(listing), limit + 1, start);
+    const { sort, currency, minPrice = 0, maxPrice = Infinity, limit } = query;
+    if (!currency) return this.orders[sort].page(matches, query);
+    const after = decodeCursor(query.cursor);
+    const [low, high] = sort === 'price_desc' ? [-maxPrice, -minPrice] : [minPrice, maxPrice];
+    const [start, end] = [
+      [currency, low, ''],
+      [currency, high, LAST_ID],
+    ];
+    if (sort !== 'newest') return toPage(this.orders[sort].take(matches, limit + 1, after ?? start, end), query);
+
+    // A page from a narrow price range takes about size / inRange steps for each item by date, and inRange by price.
+    const inRange = this.orders.price_asc.countBetween(start, end);
+    if (inRange ** 2 > this.size * limit) return this.orders.newest.page(matches, query);
+    const found = this.orders.price_asc
+      .take(matches, Infinity, start, end)
+      .map(({ item }) => ({ item, key: SORT_KEYS.newest(item) }))
+      .filter(({ key }) => !after || compareKeys(key, after) > 0);
     return toPage(
-      entries.filter(({ item }) => !isPast(item)),
+      firstInOrder(found, limit + 1, (a, b) => compareKeys(a.key, b.key)),
       query,
     );
   }
