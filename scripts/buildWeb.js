@@ -1,7 +1,7 @@
 import { cpSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { promisify } from 'node:util';
-import { brotliCompress, constants, gzip } from 'node:zlib';
+import { brotliCompress, gzip } from 'node:zlib';
 import { EXPO_ENV, filesUnder, root, run, whenStale } from './steps.js';
 
 const appFiles = 'src public assets index.ts App.tsx app.config.ts babel.config.js metro.config.js tailwind.config.ts';
@@ -52,9 +52,6 @@ async function writeServiceWorker() {
 /** Browsers ask for Brotli only over HTTPS and on localhost, so there is a gzip copy too. */
 async function precompress(file) {
   const bytes = readFileSync(file);
-  writeFileSync(
-    `${file}.br`,
-    await promisify(brotliCompress)(bytes, { params: { [constants.BROTLI_PARAM_QUALITY]: 6 } }),
-  );
+  writeFileSync(`${file}.br`, await promisify(brotliCompress)(bytes));
   writeFileSync(`${file}.gz`, await promisify(gzip)(bytes));
 }
