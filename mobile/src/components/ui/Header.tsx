@@ -1,15 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useGoBack } from '../../hooks/useGoBack';
 import { IconButton } from './Button';
-import { Icon } from './Icon';
+import { SosButton } from './SosButton';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
 
 interface Props {
   title: string;
@@ -48,16 +46,7 @@ export function Header({ title, subtitle, hasBack, children }: PropsWithChildren
             </Text>
           ) : null}
         </View>
-        <Touchable
-          aria-label={t('common.emergency')}
-          onPress={() => navigation.navigate('Emergency')}
-          className="min-h-12 flex-row items-center gap-1.5 rounded-control border-2 border-white bg-emergency px-2.5"
-        >
-          <Icon icon={LifeBuoy} color="on-header" size={18} />
-          <Text variant="label" maxFontSizeMultiplier={1.4} className="text-on-header web:text-[min(0.875rem,16px)]">
-            {t('common.sos')}
-          </Text>
-        </Touchable>
+        <SosButton onPress={() => navigation.navigate('Emergency')} />
       </View>
       {children}
     </View>

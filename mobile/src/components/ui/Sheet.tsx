@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { IconButton } from './Button';
+import { SosButton } from './SosButton';
 import { Text } from './Text';
 
 interface Props {
@@ -42,6 +43,10 @@ export function Sheet({ title, onClose, footer, children }: PropsWithChildren<Pr
             <Text variant="heading" role="heading" aria-level={2} className="flex-1">
               {title}
             </Text>
+            {/* The panel covers the header's own button, and help must stay two taps away. */}
+            {navigation && route?.name !== 'Emergency' && (
+              <SosButton onPress={() => navigation.navigate('Emergency')} />
+            )}
             <IconButton icon={X} label={t('common.close')} onPress={onClose} />
           </View>
           <NavigationContainerRefContext value={container}>
