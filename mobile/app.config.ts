@@ -8,13 +8,13 @@ const PERMISSION_TEXTS = {
     NSLocationWhenInUseUsageDescription:
       'Usamos tu posición para mostrarte lo que hay cerca y para que puedas decir dónde estás en una emergencia.',
     NSPhotoLibraryUsageDescription: 'Elegí fotos para tus publicaciones, tu negocio o tu barco.',
-    NSCameraUsageDescription: 'Sacales una foto a los papeles de tu barco para tenerlos siempre a mano.',
+    NSCameraUsageDescription: 'Sacá fotos de lo que vendés, de tu negocio, de tu barco y de sus papeles.',
   },
   en: {
     NSLocationWhenInUseUsageDescription:
       'We use your position to show what is nearby, and so that you can say where you are in an emergency.',
     NSPhotoLibraryUsageDescription: 'Choose photos for your listings, your business or your boat.',
-    NSCameraUsageDescription: "Photograph your boat's papers to have them always at hand.",
+    NSCameraUsageDescription: 'Take photos of what you sell, your business, your boat and its papers.',
   },
 };
 

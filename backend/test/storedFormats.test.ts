@@ -12,7 +12,10 @@ test('data stored at format 1 opens whole', async () => {
   expect(await runCommand(['restore', fixture], environment)).toMatchObject({ code: 0 });
   const server = await startProcess(environment);
   onTestFinished(() => server.stop());
-  const { token, user } = await apiClient(server.url).post('/auth/sign-in', { email: 'ana@example.com', password: PASSWORD });
+  const { token, user } = await apiClient(server.url).post('/auth/sign-in', {
+    email: 'ana@example.com',
+    password: PASSWORD,
+  });
   const ana = apiClient(server.url, token);
   const items = async (path) => (await ana.get(path)).items;
 

@@ -61,6 +61,21 @@ export async function changeBusiness(
   return record;
 }
 
+/** Changes any number of businesses in two round trips. Each record must be as `tx` read it. */
+export async function changeBusinesses(
+  tx: Transaction,
+  changes: readonly [BusinessRecord, Partial<BusinessRecord>][],
+): Promise<void> {
+  if (!changes.length) return;
+  const firstRevision = await takeRevisions(tx, changes.length);
+  const updates = changes.map(([record, fields], index) => {
+    const $set = { ...fields, revision: firstRevision + index };
+    tx.afterCommit(() => publicData.applyBusiness({ ...record, ...$set }));
+    return { updateOne: { filter: { _id: record._id }, update: { $set } } };
+  });
+  await BusinessModel.bulkWrite(updates, { session: tx.session });
+}
+
 /** Deletes a business with everything that hangs from it. */
 export async function removeBusiness(tx: Transaction, id: string): Promise<void> {
   const { session } = tx;
@@ -77,7 +92,7 @@ export async function removeBusiness(tx: Transaction, id: string): Promise<void>
 }
 
 /** Raises the catalogue's counter and returns the first of the new numbers. Write records in their order. */
-export async function takeRevisions(tx: Transaction, count: number): Promise<number> {
+async function takeRevisions(tx: Transaction, count: number): Promise<number> {
   const meta = await MetaModel.findByIdAndUpdate(
     'database',
     { $inc: { catalogCounter: count } },

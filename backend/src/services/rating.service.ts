@@ -1,9 +1,8 @@
 import { ratingOf, type StarCounts } from '@delta/shared/rules/ratings';
 import type { Transaction } from '../database/transaction';
-import { BusinessModel, type BusinessRecord } from '../models/business.model';
+import type { BusinessRecord } from '../models/business.model';
 import { ReviewModel, type ReviewRecord } from '../models/review.model';
-import { publicData } from '../readModel/PublicData';
-import { changeBusiness, takeRevisions } from './businessStore.service';
+import { changeBusiness, changeBusinesses } from './businessStore.service';
 
 /** Recounts a business's rating from its visible reviews. Call it in the transaction that changed them. */
 export async function refreshRating(tx: Transaction, businessId: string): Promise<void> {
@@ -34,15 +33,10 @@ export async function adjustRatings(
     ) as StarCounts;
     return starCounts.some((count, index) => count !== business.starCounts[index]) ? [{ business, starCounts }] : [];
   });
-  if (!moved.length) return;
-
-  const firstRevision = await takeRevisions(tx, moved.length);
-  const updates = moved.map(({ business, starCounts }, index) => {
-    const rating = { starCounts, ...ratingOf(starCounts), revision: firstRevision + index };
-    tx.afterCommit(() => publicData.applyBusiness({ ...business, ...rating }));
-    return { updateOne: { filter: { _id: business._id }, update: { $set: rating } } };
-  });
-  await BusinessModel.bulkWrite(updates, { session: tx.session });
+  await changeBusinesses(
+    tx,
+    moved.map(({ business, starCounts }) => [business, { starCounts, ...ratingOf(starCounts) }]),
+  );
 }
 
 function weight(review: ReviewRecord | undefined, stars: number): number {

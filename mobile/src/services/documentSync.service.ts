@@ -5,11 +5,8 @@ import { allDocuments, keptDocument, putDocument, type KeptDocument } from '../s
 import { privateFiles } from '../store/privateFiles';
 import { api } from './api';
 import { boatPhotoFile, documentFile, localUri, removeFiles } from './privateFiles.service';
-import { isNotFound, RequestError } from './RequestError';
+import { RequestError, isFinalRefusal, isNotFound } from './RequestError';
 import { useSyncedState } from './sync.service';
-
-/** Statuses that sending the same thing again would not change. */
-const FINAL_STATUSES = [400, 403, 404, 409, 413, 422];
 
 /** Rejects if the server cannot be reached. One document's failure does not hold up the rest. */
 export async function exchangeDocuments(userId: string): Promise<void> {
@@ -63,7 +60,7 @@ async function send(asUser: string, id: string): Promise<void> {
     }
   } catch (error) {
     const current = keptDocument(id);
-    if (!current || !(error instanceof RequestError && FINAL_STATUSES.includes(error.status ?? 0))) return;
+    if (!current || !isFinalRefusal(error)) return;
     if (isNotFound(error) && boat?.waiting) return;
     if (isNotFound(error) && (!boat || waiting !== 'upload')) await forget(asUser, current);
     else if (current.waiting === waiting) await putDocument(asUser, id, { ...current, refusal: error.code });

@@ -5,15 +5,12 @@ import type { Deletion } from '@delta/shared/schemas/synced';
 import type { Trip } from '@delta/shared/schemas/trip';
 import { CONTENT_SCHEMAS, type ServerVersion, type SyncTransport } from '../store/SyncedRecords';
 import { api } from './api';
-import { RequestError } from './RequestError';
+import { RequestError, isFinalRefusal } from './RequestError';
 
 const CALLS = {
   trips: { list: api.listTrips, put: api.putTrip, remove: api.deleteTrip },
   boats: { list: api.listBoats, put: api.putBoat, remove: api.deleteBoat },
 };
-
-/** Statuses that sending the same edit again would not change. */
-const FINAL_STATUSES = [400, 403, 404, 409, 413, 422];
 
 export function syncTransport(asUser: string): SyncTransport {
   return {
@@ -26,7 +23,7 @@ export function syncTransport(asUser: string): SyncTransport {
         return toServerVersion(kind, winner);
       } catch (error) {
         if (error instanceof RequestError && error.status === 500) return 'later';
-        if (!(error instanceof RequestError && FINAL_STATUSES.includes(error.status ?? 0))) throw error;
+        if (!isFinalRefusal(error)) throw error;
         return { refusal: { code: error.code, fields: error.fields } };
       }
     },
