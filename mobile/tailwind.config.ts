@@ -1,10 +1,9 @@
 import nativewindPreset from 'nativewind/preset';
 import type { Config } from 'tailwindcss';
+import defaultTheme from 'tailwindcss/defaultTheme';
 import { PALETTES } from './src/theme/tokens';
 
-const SPACING_STEPS = [
-  0, 0.5, 1, 1.5, 2, 2.5, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12, 14, 16, 20, 24, 28, 32, 40, 48, 56, 64, 72, 80,
-];
+const SPACING_STEPS = Object.keys(defaultTheme.spacing).map(Number).filter(Number.isFinite);
 
 export default {
   content: ['./App.tsx', './src/**/*.{ts,tsx}'],

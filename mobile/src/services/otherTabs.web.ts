@@ -1,9 +1,14 @@
 import { useSession, type Session } from '../store/session.store';
+import { rereadStoredValue } from '../store/storedValue';
 import { noticeStoredChange } from './sync.service';
 
-/** Tabs share one storage, so they share the session and the outbox too. Returns a function that stops it. */
+/** Tabs share one storage, so they share the session, the outbox and stored values too. Returns a function that stops it. */
 export function followOtherTabs(): () => void {
-  const onStorage = ({ key }: StorageEvent): void => void (key && noticeStoredChange(key));
+  const onStorage = ({ key }: StorageEvent): void => {
+    if (!key) return;
+    void noticeStoredChange(key);
+    rereadStoredValue(key);
+  };
   window.addEventListener('storage', onStorage);
 
   // User and token travel together. Read from storage one by one, they could pair one account with another's token.

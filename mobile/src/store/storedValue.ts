@@ -21,6 +21,13 @@ interface Options<Value> {
   initial: Value;
 }
 
+const rereaders: ((changedKey: string) => Promise<void>)[] = [];
+
+/** Takes in a row that another browser tab wrote. */
+export function rereadStoredValue(key: string): void {
+  for (const reread of rereaders) void reread(key);
+}
+
 /** State that survives a restart. It holds `initial` until its row is read, so nothing waits for storage. */
 export function storedValue<Value>({ name, scope, schema, initial }: Options<Value>): StoredValue<Value> {
   const store = createStore(() => ({ value: initial, loaded: false }));
@@ -29,6 +36,11 @@ export function storedValue<Value>({ name, scope, schema, initial }: Options<Val
   async function load(rowKey: string): Promise<void> {
     key = rowKey;
     store.setState({ value: initial, loaded: false });
+    await read(rowKey);
+  }
+
+  async function read(rowKey: string): Promise<void> {
+    if (key !== rowKey) return;
     const stored = await rows.read(rowKey, schema);
     if (key === rowKey) store.setState({ value: stored === undefined ? initial : stored, loaded: true });
   }
@@ -43,6 +55,7 @@ export function storedValue<Value>({ name, scope, schema, initial }: Options<Val
     });
   }
 
+  rereaders.push(read);
   if (scope === 'device') void load(deviceKey(name));
   else watchAccount((userId) => void load(accountKey(userId, name)));
 

@@ -13,7 +13,7 @@ export function SearchBar({ label, ...input }: Props): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   return (
-    <View className="min-h-12 flex-row items-center rounded-control border border-line bg-card pl-3">
+    <View className="min-h-12 flex-row items-center rounded-control border border-line bg-card pl-3 web:focus-within:border-aqua web:focus-within:ring-2 web:focus-within:ring-aqua">
       <Icon icon={Search} color="muted" size={18} />
       <TextInput
         aria-label={label}
@@ -22,7 +22,7 @@ export function SearchBar({ label, ...input }: Props): ReactElement {
         returnKeyType="search"
         autoCorrect={false}
         maxLength={100}
-        className="min-h-12 min-w-0 flex-1 rounded-control px-2 font-regular text-base text-ink"
+        className="min-h-12 min-w-0 flex-1 rounded-control px-2 font-regular text-base text-ink web:outline-none"
         {...input}
       />
       {input.value ? (
