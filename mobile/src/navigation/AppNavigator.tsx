@@ -7,6 +7,7 @@ import { Screen } from '../components/ui/Screen';
 import { dotted } from '../i18n/format';
 import { useSession } from '../store/session.store';
 import { useTheme } from '../theme/useTheme';
+import { preloadScreens } from './lazyScreen';
 import { linking } from './linking';
 import { ScreenGate } from './ScreenGate';
 import { SCREENS, STACK_NAMES, TAB_NAMES, type StackParams, type TabParams } from './screens';
@@ -49,6 +50,7 @@ export function AppNavigator(): ReactElement {
   const { scheme, colors } = useTheme();
   const hasExpired = useSession(({ user, token }) => user !== null && token === null);
   const [isReady, setReady] = useState(false);
+  useEffect(() => preloadScreens(), []);
   useEffect(() => {
     if (isReady && hasExpired) askToSignIn();
   }, [isReady, hasExpired]);

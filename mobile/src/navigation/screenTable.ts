@@ -10,7 +10,7 @@ export interface ScreenEntry<Params> {
   path: string;
   /** For a guest, the sign-in form takes the place of a screen that is not public. */
   access: Access;
-  /** Wrap it in `lazy` unless the first screen needs it. */
+  /** Wrap it in `lazyScreen` unless the first screen needs it. */
   component: ComponentType<ScreenProps<Params>>;
   /** Drawn before the session has been read from the device. */
   waitsForNothing?: true;

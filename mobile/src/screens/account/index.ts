@@ -1,5 +1,5 @@
-import { lazy } from 'react';
 import SignInScreen from './SignInScreen';
+import { lazyScreen } from '../../navigation/lazyScreen';
 import type { ScreenTable } from '../../navigation/screenTable';
 
 export type AccountParams = {
@@ -12,8 +12,20 @@ export type AccountParams = {
 
 export const accountScreens: ScreenTable<AccountParams> = {
   SignIn: { path: 'sign-in', access: 'public', component: SignInScreen },
-  ResetPassword: { path: 'reset-password', access: 'public', component: lazy(() => import('./ResetPasswordScreen')) },
-  ChangePassword: { path: 'change-password', access: 'user', component: lazy(() => import('./ChangePasswordScreen')) },
-  Blocked: { path: 'blocked', access: 'user', component: lazy(() => import('./BlockedScreen')) },
-  DeleteAccount: { path: 'delete-account', access: 'public', component: lazy(() => import('./DeleteAccountScreen')) },
+  ResetPassword: {
+    path: 'reset-password',
+    access: 'public',
+    component: lazyScreen(() => import('./ResetPasswordScreen')),
+  },
+  ChangePassword: {
+    path: 'change-password',
+    access: 'user',
+    component: lazyScreen(() => import('./ChangePasswordScreen')),
+  },
+  Blocked: { path: 'blocked', access: 'user', component: lazyScreen(() => import('./BlockedScreen')) },
+  DeleteAccount: {
+    path: 'delete-account',
+    access: 'public',
+    component: lazyScreen(() => import('./DeleteAccountScreen')),
+  },
 };

@@ -1,4 +1,4 @@
-import { lazy } from 'react';
+import { lazyScreen } from '../../navigation/lazyScreen';
 import type { ScreenTable } from '../../navigation/screenTable';
 
 export type BoatParams = {
@@ -9,12 +9,12 @@ export type BoatParams = {
 };
 
 export const boatScreens: ScreenTable<BoatParams> = {
-  MyBoat: { path: 'my-boat', access: 'user', component: lazy(() => import('./MyBoatScreen')) },
-  BoatEditor: { path: 'my-boat/edit/:id?', access: 'user', component: lazy(() => import('./BoatEditorScreen')) },
-  Document: { path: 'documents/:id', access: 'user', component: lazy(() => import('./DocumentScreen')) },
+  MyBoat: { path: 'my-boat', access: 'user', component: lazyScreen(() => import('./MyBoatScreen')) },
+  BoatEditor: { path: 'my-boat/edit/:id?', access: 'user', component: lazyScreen(() => import('./BoatEditorScreen')) },
+  Document: { path: 'documents/:id', access: 'user', component: lazyScreen(() => import('./DocumentScreen')) },
   DocumentEditor: {
     path: 'boats/:boatId/document/:id?',
     access: 'user',
-    component: lazy(() => import('./DocumentEditorScreen')),
+    component: lazyScreen(() => import('./DocumentEditorScreen')),
   },
 };

@@ -1,4 +1,4 @@
-import { lazy } from 'react';
+import { lazyScreen } from '../../navigation/lazyScreen';
 import type { ScreenTable } from '../../navigation/screenTable';
 import DirectoryScreen from './DirectoryScreen';
 
@@ -17,20 +17,24 @@ export type DirectoryParams = {
 
 export const directoryScreens: ScreenTable<DirectoryParams> = {
   Directory: { path: 'directory', access: 'public', component: DirectoryScreen },
-  Business: { path: 'business/:id', access: 'public', component: lazy(() => import('./BusinessScreen')) },
-  BusinessEditor: { path: 'business-editor', access: 'user', component: lazy(() => import('./BusinessEditorScreen')) },
+  Business: { path: 'business/:id', access: 'public', component: lazyScreen(() => import('./BusinessScreen')) },
+  BusinessEditor: {
+    path: 'business-editor',
+    access: 'user',
+    component: lazyScreen(() => import('./BusinessEditorScreen')),
+  },
   FleetEditor: {
     path: 'business/:businessId/fleet',
     access: 'user',
-    component: lazy(() => import('./FleetEditorScreen')),
+    component: lazyScreen(() => import('./FleetEditorScreen')),
   },
-  Reviews: { path: 'business/:id/reviews', access: 'public', component: lazy(() => import('./ReviewsScreen')) },
+  Reviews: { path: 'business/:id/reviews', access: 'public', component: lazyScreen(() => import('./ReviewsScreen')) },
   ReviewForm: {
     path: 'business/:businessId/review',
     access: 'user',
-    component: lazy(() => import('./ReviewFormScreen')),
+    component: lazyScreen(() => import('./ReviewFormScreen')),
   },
-  Rentals: { path: 'rentals', access: 'public', component: lazy(() => import('./RentalsScreen')) },
-  MyBusinesses: { path: 'my-businesses', access: 'user', component: lazy(() => import('./MyBusinessesScreen')) },
-  MyReviews: { path: 'my-reviews', access: 'user', component: lazy(() => import('./MyReviewsScreen')) },
+  Rentals: { path: 'rentals', access: 'public', component: lazyScreen(() => import('./RentalsScreen')) },
+  MyBusinesses: { path: 'my-businesses', access: 'user', component: lazyScreen(() => import('./MyBusinessesScreen')) },
+  MyReviews: { path: 'my-reviews', access: 'user', component: lazyScreen(() => import('./MyReviewsScreen')) },
 };

@@ -1,4 +1,4 @@
-import { lazy } from 'react';
+import { lazyScreen } from '../../navigation/lazyScreen';
 import type { ScreenTable } from '../../navigation/screenTable';
 import EmergencyScreen from './EmergencyScreen';
 
@@ -13,6 +13,6 @@ export const emergencyScreens: ScreenTable<EmergencyParams> = {
   EmergencyContacts: {
     path: 'moderation/emergency-contacts',
     access: 'moderator',
-    component: lazy(() => import('./EmergencyContactsScreen')),
+    component: lazyScreen(() => import('./EmergencyContactsScreen')),
   },
 };

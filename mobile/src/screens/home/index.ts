@@ -1,4 +1,4 @@
-import { lazy } from 'react';
+import { lazyScreen } from '../../navigation/lazyScreen';
 import type { ScreenTable } from '../../navigation/screenTable';
 import HomeScreen from './HomeScreen';
 
@@ -13,8 +13,8 @@ export type HomeParams = {
 
 export const homeScreens: ScreenTable<HomeParams> = {
   Home: { path: '', access: 'public', component: HomeScreen },
-  Search: { path: 'search', access: 'public', component: lazy(() => import('./SearchScreen')) },
-  MyDock: { path: 'my-dock', access: 'public', component: lazy(() => import('./MyDockScreen')) },
-  Guide: { path: 'guides/:id', access: 'public', component: lazy(() => import('./GuideScreen')) },
-  Outing: { path: 'outing', access: 'public', component: lazy(() => import('./OutingScreen')) },
+  Search: { path: 'search', access: 'public', component: lazyScreen(() => import('./SearchScreen')) },
+  MyDock: { path: 'my-dock', access: 'public', component: lazyScreen(() => import('./MyDockScreen')) },
+  Guide: { path: 'guides/:id', access: 'public', component: lazyScreen(() => import('./GuideScreen')) },
+  Outing: { path: 'outing', access: 'public', component: lazyScreen(() => import('./OutingScreen')) },
 };

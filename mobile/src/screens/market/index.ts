@@ -1,6 +1,5 @@
-import { lazy } from 'react';
+import { lazyScreen } from '../../navigation/lazyScreen';
 import type { ScreenTable } from '../../navigation/screenTable';
-import MarketScreen from './MarketScreen';
 
 export type MarketParams = {
   Market: { kind?: string; condition?: string } | undefined;
@@ -13,11 +12,15 @@ export type MarketParams = {
 };
 
 export const marketScreens: ScreenTable<MarketParams> = {
-  Market: { path: 'market', access: 'public', component: MarketScreen },
-  Listing: { path: 'listing/:id', access: 'public', component: lazy(() => import('./ListingScreen')) },
-  ListingEditor: { path: 'sell', access: 'user', component: lazy(() => import('./ListingEditorScreen')) },
-  MyListings: { path: 'my-listings', access: 'user', component: lazy(() => import('./MyListingsScreen')) },
-  Storefronts: { path: 'storefronts', access: 'public', component: lazy(() => import('./StorefrontsScreen')) },
-  Storefront: { path: 'storefront/:businessId', access: 'public', component: lazy(() => import('./StorefrontScreen')) },
-  Favorites: { path: 'favorites', access: 'user', component: lazy(() => import('./FavoritesScreen')) },
+  Market: { path: 'market', access: 'public', component: lazyScreen(() => import('./MarketScreen')) },
+  Listing: { path: 'listing/:id', access: 'public', component: lazyScreen(() => import('./ListingScreen')) },
+  ListingEditor: { path: 'sell', access: 'user', component: lazyScreen(() => import('./ListingEditorScreen')) },
+  MyListings: { path: 'my-listings', access: 'user', component: lazyScreen(() => import('./MyListingsScreen')) },
+  Storefronts: { path: 'storefronts', access: 'public', component: lazyScreen(() => import('./StorefrontsScreen')) },
+  Storefront: {
+    path: 'storefront/:businessId',
+    access: 'public',
+    component: lazyScreen(() => import('./StorefrontScreen')),
+  },
+  Favorites: { path: 'favorites', access: 'user', component: lazyScreen(() => import('./FavoritesScreen')) },
 };

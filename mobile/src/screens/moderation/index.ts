@@ -1,4 +1,4 @@
-import { lazy } from 'react';
+import { lazyScreen } from '../../navigation/lazyScreen';
 import type { ScreenTable } from '../../navigation/screenTable';
 
 export type ModerationParams = {
@@ -6,5 +6,5 @@ export type ModerationParams = {
 };
 
 export const moderationScreens: ScreenTable<ModerationParams> = {
-  Moderation: { path: 'moderation', access: 'moderator', component: lazy(() => import('./ModerationScreen')) },
+  Moderation: { path: 'moderation', access: 'moderator', component: lazyScreen(() => import('./ModerationScreen')) },
 };

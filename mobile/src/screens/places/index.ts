@@ -1,4 +1,4 @@
-import { lazy } from 'react';
+import { lazyScreen } from '../../navigation/lazyScreen';
 import type { ScreenTable } from '../../navigation/screenTable';
 
 export type PlacesParams = {
@@ -6,5 +6,5 @@ export type PlacesParams = {
 };
 
 export const placesScreens: ScreenTable<PlacesParams> = {
-  Places: { path: 'places', access: 'public', component: lazy(() => import('./PlacesScreen')) },
+  Places: { path: 'places', access: 'public', component: lazyScreen(() => import('./PlacesScreen')) },
 };

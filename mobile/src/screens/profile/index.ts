@@ -1,4 +1,4 @@
-import { lazy } from 'react';
+import { lazyScreen } from '../../navigation/lazyScreen';
 import type { ScreenTable } from '../../navigation/screenTable';
 
 export type ProfileParams = {
@@ -9,8 +9,8 @@ export type ProfileParams = {
 };
 
 export const profileScreens: ScreenTable<ProfileParams> = {
-  Profile: { path: 'profile', access: 'public', component: lazy(() => import('./ProfileScreen')) },
-  Terms: { path: 'terms', access: 'public', component: lazy(() => import('./TermsScreen')) },
-  Privacy: { path: 'privacy', access: 'public', component: lazy(() => import('./PrivacyScreen')) },
-  Credits: { path: 'credits', access: 'public', component: lazy(() => import('./CreditsScreen')) },
+  Profile: { path: 'profile', access: 'public', component: lazyScreen(() => import('./ProfileScreen')) },
+  Terms: { path: 'terms', access: 'public', component: lazyScreen(() => import('./TermsScreen')) },
+  Privacy: { path: 'privacy', access: 'public', component: lazyScreen(() => import('./PrivacyScreen')) },
+  Credits: { path: 'credits', access: 'public', component: lazyScreen(() => import('./CreditsScreen')) },
 };

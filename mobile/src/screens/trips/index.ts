@@ -1,5 +1,5 @@
-import { lazy } from 'react';
 import type { TripSuggestion } from '../../hooks/useNewTrip';
+import { lazyScreen } from '../../navigation/lazyScreen';
 import type { ScreenTable } from '../../navigation/screenTable';
 import TripsScreen from './TripsScreen';
 
@@ -14,12 +14,20 @@ export type TripsParams = {
 
 export const tripsScreens: ScreenTable<TripsParams> = {
   Trips: { path: 'trips', access: 'public', component: TripsScreen },
-  TripEditor: { path: 'trip/:id?', access: 'user', component: lazy(() => import('./TripEditorScreen')) },
-  StagePicker: { path: 'trip/:id/add-stop', access: 'user', component: lazy(() => import('./StagePickerScreen')) },
+  TripEditor: { path: 'trip/:id?', access: 'user', component: lazyScreen(() => import('./TripEditorScreen')) },
+  StagePicker: {
+    path: 'trip/:id/add-stop',
+    access: 'user',
+    component: lazyScreen(() => import('./StagePickerScreen')),
+  },
   StopServices: {
     path: 'trip/:id/services/:stageId',
     access: 'user',
-    component: lazy(() => import('./StopServicesScreen')),
+    component: lazyScreen(() => import('./StopServicesScreen')),
   },
-  TripRental: { path: 'trip/:id/rental/:stageId', access: 'user', component: lazy(() => import('./TripRentalScreen')) },
+  TripRental: {
+    path: 'trip/:id/rental/:stageId',
+    access: 'user',
+    component: lazyScreen(() => import('./TripRentalScreen')),
+  },
 };
