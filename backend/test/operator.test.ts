@@ -5,7 +5,7 @@ import path from 'node:path';
 import { mongo } from 'mongoose';
 import { expect, onTestFinished, test } from 'vitest';
 import { listingInput } from '../../shared/test/factories';
-import { apiClient, signUpAt } from './support/client';
+import { apiClient, PASSWORD, signUpAt } from './support/client';
 import { runCommand, startProcess } from './support/command';
 import { dropDatabase, newEnvironment, withMongo } from './support/environment';
 import { scratchFolder } from './support/folders';
@@ -35,7 +35,7 @@ function isListening(port) {
     .finally(() => socket.destroy());
 }
 
-test('the managed database is locked, dies with its parent, and keeps its data for the next start', async () => {
+test('the managed database is locked, logs nothing private, dies with its parent, and keeps its data for the next start', async () => {
   const environment = { DATA_DIR: scratchFolder(), PORT: '0' };
   const first = await started(environment);
   const seller = await signUpAt(first.url);
@@ -51,7 +51,12 @@ test('the managed database is locked, dies with its parent, and keeps its data f
   });
   expect((await runCommand(['moderator', 'add', seller.user.email], environment)).code).toBe(0);
 
-  await first.stop('SIGKILL');
+  await seller.get('/businesses/nearby?lat=-34.41234&lng=-58.58');
+  await seller.send('POST', '/auth/sign-up', { ...seller.user, password: PASSWORD });
+
+  const { stdout, stderr } = await first.stop('SIGKILL');
+  const logs = stdout + stderr + readFileSync(path.join(environment.DATA_DIR, 'mongod.log'), 'utf8');
+  expect([seller.token, seller.user.email, PASSWORD, '34.41234'].filter((secret) => logs.includes(secret))).toEqual([]);
   await expect.poll(() => isListening(databasePort), { timeout: 60_000 }).toBe(false);
   await occupy(databasePort);
 

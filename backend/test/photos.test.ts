@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { request } from 'node:http';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { boatInput, listingInput } from '../../shared/test/factories';
@@ -46,6 +48,32 @@ test.each([
 ])('%s is refused with its cause', async (_name, bytes, status, code) => {
   const reply = await (await server.newUser()).send('POST', '/photos', multipart(await bytes(), {}, 'a.jpg'));
   expect([reply.status, reply.body.error.code]).toEqual([status, code]);
+});
+
+test('one account can hold only so much memory with unfinished uploads', async () => {
+  const [hog, other] = [await server.newUser(), await server.newUser()];
+  const headers = {
+    Authorization: `Bearer ${hog.token}`,
+    'Content-Type': 'multipart/form-data; boundary=x',
+    'Content-Length': 10 * 2 ** 20,
+  };
+  const stalled = Array.from({ length: 6 }, () =>
+    request(`${server.url}/api/photos`, { method: 'POST', headers }).on('error', () => {}),
+  );
+  for (const upload of stalled) upload.flushHeaders();
+  const [refused] = await Promise.any(stalled.map((upload) => once(upload, 'response')));
+  expect(refused.statusCode).toBe(429);
+  const photo = await jpegBytes(64, 48);
+  const statusFor = (account) =>
+    expect.poll(async () => (await account.send('POST', '/photos', multipart(photo))).status, {
+      timeout: 20_000,
+      interval: 250,
+    });
+
+  await statusFor(hog).toBe(429);
+  await statusFor(other).toBe(201);
+  for (const upload of stalled) upload.destroy();
+  await statusFor(hog).toBe(201);
 });
 
 test('a repeated upload is stored once', async () => {

@@ -6,6 +6,7 @@ import { isDatabaseUp } from '../database/connection';
 import { authorize } from '../middlewares/authorize';
 import { readJsonBody, readUpload } from '../middlewares/body';
 import { rateLimitsFor } from '../middlewares/rateLimits';
+import { withinUploadBudget } from '../middlewares/uploadBudget';
 import { ApiError, unavailable, validated } from '../services/ApiError';
 import { handlers } from './allHandlers';
 import { sendReply } from './reply';
@@ -17,7 +18,7 @@ export function mountApi(app: IRouter): void {
     ([, a], [, b]) => Number(b.method === 'GET') - Number(a.method === 'GET'),
   );
   for (const [name, route] of readsFirst) {
-    const readBody = route.upload ? [readUpload] : route.body ? [readJsonBody] : [];
+    const readBody = route.upload ? [withinUploadBudget, readUpload] : route.body ? [readJsonBody] : [];
     const method = route.method.toLowerCase() as Lowercase<Route['method']>;
     app[method](
       `/api${route.path}`,
