@@ -7,6 +7,7 @@ const config = getDefaultConfig(__dirname);
 const UNUSED_EXPORTS = [
   // The app translates error codes itself.
   { index: /[\\/]zod[\\/]/, parts: /\/(locales\/index|from-json-schema)\.c?js$/ },
+  { index: /[\\/]zod[\\/].*(external|index)\.js$/, parts: /\/((de)?serialize|compile|deep-partial)\.js$/ },
   { index: /[\\/]libphonenumber-js[\\/](min|core)[\\/]index\.js$/, parts: /AsYouType|Matcher|find|search|Incomplete/ },
 ];
 

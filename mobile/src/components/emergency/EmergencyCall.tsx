@@ -30,14 +30,14 @@ export function EmergencyCall({ contact, isFirst }: { contact: EmergencyContact;
     >
       <Icon icon={PhoneCall} color="on-header" size={30} />
       <View className="min-w-32 flex-1">
-        <Text variant="title" className="text-on-header">
+        <Text capped variant="title" className="text-on-header">
           {name}
         </Text>
         <Text variant="detail" className="text-on-header">
           {dotted(t('emergency.vhf'), note)}
         </Text>
       </View>
-      <Text variant={number.length > 4 ? 'title' : 'display'} className="shrink text-on-header">
+      <Text capped variant={number.length > 4 ? 'title' : 'display'} className="shrink text-on-header">
         {number}
       </Text>
     </Touchable>

@@ -33,10 +33,10 @@ export function EmergencySheet({ onClose }: { onClose(): void }): ReactElement {
         style={{ paddingTop: top + 16 }}
       >
         <View className="flex-1">
-          <Text variant="title" role="heading" aria-level={1} maxFontSizeMultiplier={1.4} className="text-on-header">
+          <Text variant="title" role="heading" aria-level={1} capped className="text-on-header">
             {t('emergency.title')}
           </Text>
-          <Text variant="caption" maxFontSizeMultiplier={1.4} className="text-on-header">
+          <Text variant="caption" capped className="text-on-header">
             {t('emergency.subtitle')}
           </Text>
         </View>

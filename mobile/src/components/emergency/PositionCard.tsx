@@ -54,7 +54,7 @@ function Position({ whereabouts }: { whereabouts: Whereabouts }): ReactElement {
       </Text>
       <View>
         {writtenAngles(whereabouts, format.language).map((angle) => (
-          <Text key={angle} variant="display" maxFontSizeMultiplier={1.5} style={{ fontSize: 34, lineHeight: 42 }}>
+          <Text key={angle} variant="display" capped style={{ fontSize: 34, lineHeight: 42 }}>
             {angle}
           </Text>
         ))}

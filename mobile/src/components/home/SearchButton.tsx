@@ -17,7 +17,7 @@ export function SearchButton(): ReactElement {
       className="min-h-12 flex-row items-center gap-2 rounded-control bg-card px-3"
     >
       <Icon icon={Search} color="muted" size={18} />
-      <Text maxFontSizeMultiplier={1.4} className="flex-1 text-muted">
+      <Text capped className="flex-1 text-muted">
         {t('search.prompt')}
       </Text>
     </Touchable>

@@ -53,7 +53,7 @@ export function Shortcuts(): ReactElement {
             >
               <Icon icon={icon} color="on-header" size={26} />
             </LinearGradient>
-            <Text variant="label" maxFontSizeMultiplier={1.4} className="text-center">
+            <Text variant="label" capped className="text-center">
               {t(`home.shortcut.${name}`)}
             </Text>
           </Touchable>

@@ -92,7 +92,7 @@ export function DeltaMap(props: MapProps): ReactElement {
       <View pointerEvents="none" className="absolute bottom-0 right-0 max-w-full">
         <Text
           variant="caption"
-          maxFontSizeMultiplier={1.2}
+          capped
           className="rounded-tl-control px-3 py-0.5 text-right"
           style={{ backgroundColor: CHART_COLORS[scheme].land }}
         >

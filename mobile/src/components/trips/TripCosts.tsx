@@ -15,10 +15,6 @@ import { Text } from '../ui/Text';
 import { ShareSheet } from './ShareSheet';
 import { STAGE_COSTS } from './StagePanel';
 
-// In pixels, or large text would let the bar cover the editor. The cost split repeats its figures at full size.
-const BAR_DETAIL = 'text-[14px] leading-[20px]';
-const BAR_TOTAL = 'text-[24px] leading-[32px]';
-
 /** Stays in view under the editor. */
 export function TotalBar({ editor }: { editor: TripEditor }): ReactElement {
   const { t } = useTranslation();
@@ -31,15 +27,15 @@ export function TotalBar({ editor }: { editor: TripEditor }): ReactElement {
   return (
     <View className="flex-row items-center gap-3 pl-1">
       <View className="flex-1">
-        <Text variant="detail" maxFontSizeMultiplier={1.4} className={BAR_DETAIL}>
+        <Text variant="detail" capped>
           {t('tripCosts.sum', { fuel: money(fuelCost), stops: money(stageCost) })}
         </Text>
         <View className="flex-row flex-wrap items-baseline gap-x-2">
-          <Text testID="trip-total" variant="title" maxFontSizeMultiplier={1.4} className={BAR_TOTAL}>
+          <Text testID="trip-total" variant="title" capped>
             {money(total)}
           </Text>
           {each !== null && (
-            <Text variant="detail" maxFontSizeMultiplier={1.4} className={BAR_DETAIL}>
+            <Text variant="detail" capped>
               {t('tripCosts.perPerson', { amount: money(each) })}
             </Text>
           )}

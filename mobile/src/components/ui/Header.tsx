@@ -15,7 +15,6 @@ interface Props {
   hasBack: boolean;
 }
 
-/** Its text grows only a little with the user's text size, or it would leave no room for the screen. */
 export function Header({ title, subtitle, hasBack, children }: PropsWithChildren<Props>): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -26,22 +25,11 @@ export function Header({ title, subtitle, hasBack, children }: PropsWithChildren
       <View className="flex-row items-center gap-3">
         {hasBack && <IconButton tone="glass" icon={ArrowLeft} label={t('common.back')} onPress={goBack} />}
         <View className="flex-1">
-          <Text
-            variant="title"
-            role="heading"
-            aria-level={1}
-            numberOfLines={3}
-            maxFontSizeMultiplier={1.4}
-            className="text-on-header web:text-[min(1.25rem,22px)] web:leading-[28px]"
-          >
+          <Text variant="title" role="heading" aria-level={1} numberOfLines={3} capped className="text-on-header">
             {title}
           </Text>
           {subtitle ? (
-            <Text
-              variant="caption"
-              maxFontSizeMultiplier={1.4}
-              className="text-on-header-muted web:text-[min(0.75rem,15px)] web:leading-[1.35]"
-            >
+            <Text variant="caption" capped className="text-on-header-muted">
               {subtitle}
             </Text>
           ) : null}

@@ -14,7 +14,7 @@ export function SosButton({ onPress }: { onPress(): void }): ReactElement {
       className="min-h-12 flex-row items-center gap-1.5 rounded-control border-2 border-white bg-emergency px-2.5"
     >
       <Icon icon={LifeBuoy} color="on-header" size={18} />
-      <Text variant="label" maxFontSizeMultiplier={1.4} className="text-on-header web:text-[min(0.875rem,16px)]">
+      <Text variant="label" capped className="text-on-header">
         {t('common.sos')}
       </Text>
     </Touchable>
