@@ -201,7 +201,7 @@ test("a broker copies a boat and confirms an old one, and buyers reach the broke
 });
 
 test.describe('on the demo data', () => {
-  test.use({ demo: true });
+  test.use({ demo: true, viewport: { width: 360, height: 740 } });
 
   test('errand: post a boat, cut its price, and see the cut as a buyer who saved it', async ({
     page,
