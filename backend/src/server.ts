@@ -1,11 +1,12 @@
 import { once } from 'node:events';
-import { createServer, type Server } from 'node:http';
+import type { Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { createApp } from './app';
 import { logger } from './config/logger';
 import { OperatorError } from './config/OperatorError';
 import { settings } from './config/settings';
 import { connectDatabase } from './database/connection';
+import { httpServerFor } from './httpServer';
 import { jobs } from './jobs/allJobs';
 import { scheduleJobs } from './jobs/schedule';
 import { followDatabase } from './readModel/follow';
@@ -27,7 +28,7 @@ const DRAIN_MS = 3000;
 export async function startServer({ webDir, prepare }: ServerOptions = {}): Promise<RunningServer> {
   const { HOST, PORT, MONGO_URI, DATA_DIR, LOG_LEVEL } = settings();
   logger.level = LOG_LEVEL;
-  const http = createServer(createApp(webDir));
+  const http = httpServerFor(createApp(webDir));
   const undo: (() => Promise<void>)[] = [];
   const stop = async (): Promise<void> => {
     for (let step = undo.pop(); step; step = undo.pop()) await step();
