@@ -9,6 +9,8 @@ import { aBusiness, TIGRE } from './factories';
 
 const degrees = (centre) => fc.integer({ min: -30, max: 30 }).map((steps) => centre + steps / 1000);
 const point = fc.record({ lat: degrees(TIGRE.lat), lng: degrees(TIGRE.lng) });
+// Off the grid: two points that mirror each other about the origin are told apart by rounding alone.
+const origins = point.map(({ lat, lng }) => ({ lat, lng: lng + 0.00031 }));
 const someId = fc.integer({ min: 0, max: 90 }).map((number) => `id-${number}`);
 const business = fc
   .record({
@@ -67,7 +69,7 @@ test('pages by rating hold every match once, in order', () => {
 
 test('pages by distance equal a plain sort', () => {
   fc.assert(
-    fc.property(catalog, point, fc.integer({ min: 1, max: 20 }), ({ index, held }, origin, limit) => {
+    fc.property(catalog, origins, fc.integer({ min: 1, max: 20 }), ({ index, held }, origin, limit) => {
       const expected = nearestFirst(held, origin).map(({ id }) => id);
       expect(allPages(index, { sort: 'distance', ...origin, limit }).map(({ id }) => id)).toEqual(expected);
       expect(index.select({ sort: 'distance', ...origin }, 0).map(({ id }) => id)).toEqual(expected);
@@ -77,7 +79,7 @@ test('pages by distance equal a plain sort', () => {
 
 test('services near a point are those within 2 km, counted whole and cut to the nearest 20', () => {
   fc.assert(
-    fc.property(catalog, point, ({ index, held }, origin) => {
+    fc.property(catalog, origins, ({ index, held }, origin) => {
       const groups = CATEGORIES.map((category) => {
         const near = held.filter((each) => each.category === category && distanceKm(origin, each) <= 2);
         return { category, count: near.length, items: nearestFirst(near, origin).slice(0, 20) };
@@ -85,6 +87,14 @@ test('services near a point are those within 2 km, counted whole and cut to the 
       expect(index.nearby(origin)).toEqual(groups.filter((group) => group.count));
     }),
   );
+});
+
+test('a trade includes those who give it as a speciality, and a category does not', () => {
+  const own = aBusiness({ category: 'electrician', name: 'Amperio' });
+  const second = aBusiness({ category: 'mechanic', name: 'Biela', specialities: ['Electricidad'] });
+  const index = new BusinessIndex([own, second, aBusiness({ category: 'mechanic' })]);
+  expect(index.select({ trade: 'electrician' }, 0)).toEqual([own, second]);
+  expect(index.select({ category: 'electrician' }, 0)).toEqual([own]);
 });
 
 test('a cursor that is not ours is refused', () => {

@@ -24,6 +24,11 @@ export function defineModel<Fields extends { _id: string }>(
   return mongoose.model(collection, schema) as unknown as RecordModel<Fields>;
 }
 
+/** The driver's own collection, for the commonest writes: Mongoose's casting would cost them a third more. */
+export function rawCollection<Fields extends { _id: string }>(model: RecordModel<Fields>): mongo.Collection<Fields> {
+  return (model.db.db as mongo.Db).collection<Fields>(model.collection.name);
+}
+
 /** Ids sort by creation time. */
 export function newId(): string {
   return new mongo.ObjectId().toHexString();

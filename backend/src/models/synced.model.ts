@@ -11,5 +11,5 @@ export interface SyncedRecord<Content> extends EditHistory {
   content: Content | null;
 }
 
-export const TripModel = defineModel<SyncedRecord<TripInput>>('trips', [{ ownerId: 1, _id: -1 }]);
-export const BoatModel = defineModel<SyncedRecord<BoatInput>>('boats', [{ ownerId: 1, _id: -1 }]);
+export const TripModel = defineModel<SyncedRecord<TripInput>>('trips', [{ ownerId: 1, deleted: 1, _id: -1 }]);
+export const BoatModel = defineModel<SyncedRecord<BoatInput>>('boats', [{ ownerId: 1, deleted: 1, _id: -1 }]);

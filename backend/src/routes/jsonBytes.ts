@@ -7,9 +7,10 @@ export function jsonBytes(value: unknown): Buffer {
   let text = '';
 
   function write(part: unknown): void {
-    if (isRecord(part)) {
+    const encoded = encodedRecords.get(part as object) ?? (isRecord(part) ? encodeRecord(part) : undefined);
+    if (encoded) {
       if (text) chunks.push(text === ',' ? COMMA : Buffer.from(text));
-      chunks.push(encodedRecords.get(part) ?? encodeRecord(part));
+      chunks.push(encoded);
       text = '';
     } else if (!holdsRecords(part)) {
       text += JSON.stringify(part) ?? 'null';
@@ -38,7 +39,7 @@ export function jsonBytes(value: unknown): Buffer {
 }
 
 function isRecord(value: unknown): value is object {
-  return typeof value === 'object' && value !== null && (encodedRecords.has(value) || Object.isFrozen(value));
+  return typeof value === 'object' && value !== null && Object.isFrozen(value);
 }
 
 /** Judges an array by its first item. A wrong guess only costs time. */

@@ -4,7 +4,7 @@ import type { UpdateQuery } from 'mongoose';
 import type { Transaction } from '../database/transaction';
 import { BusinessModel, RemovalModel, type BusinessRecord } from '../models/business.model';
 import { ClaimModel } from '../models/claim.model';
-import { newId } from '../models/defineModel';
+import { newId, rawCollection } from '../models/defineModel';
 import { FavoriteModel } from '../models/favorite.model';
 import { MetaModel } from '../models/meta.model';
 import { ReportModel } from '../models/report.model';
@@ -73,7 +73,7 @@ export async function changeBusinesses(
     tx.afterCommit(() => publicData.applyBusiness({ ...record, ...$set }));
     return { updateOne: { filter: { _id: record._id }, update: { $set } } };
   });
-  await BusinessModel.bulkWrite(updates, { session: tx.session });
+  await rawCollection(BusinessModel).bulkWrite(updates, { session: tx.session });
 }
 
 /** Deletes a business with everything that hangs from it. */
@@ -93,12 +93,11 @@ export async function removeBusiness(tx: Transaction, id: string): Promise<void>
 
 /** Raises the catalogue's counter and returns the first of the new numbers. Write records in their order. */
 async function takeRevisions(tx: Transaction, count: number): Promise<number> {
-  const meta = await MetaModel.findByIdAndUpdate(
-    'database',
+  const meta = await rawCollection(MetaModel).findOneAndUpdate(
+    { _id: 'database' },
     { $inc: { catalogCounter: count } },
     { session: tx.session, returnDocument: 'before' },
-  )
-    .lean()
-    .orFail();
+  );
+  if (!meta) throw new Error('The database was written before setUpDatabase.');
   return meta.catalogCounter + 1;
 }

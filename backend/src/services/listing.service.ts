@@ -12,7 +12,7 @@ import {
 import type { Page } from '@delta/shared/schemas/query';
 import { inTransaction, type Transaction } from '../database/transaction';
 import { BusinessModel } from '../models/business.model';
-import { newId } from '../models/defineModel';
+import { newId, rawCollection } from '../models/defineModel';
 import { ListingModel, toManagedListing, type ListingRecord } from '../models/listing.model';
 import { publicData } from '../readModel/PublicData';
 import { ApiError, invalidFields, notFound, notOwner, validated } from './ApiError';
@@ -52,7 +52,7 @@ export async function listingsOf(user: User, query: OwnListingQuery): Promise<Pa
 export async function postListing(user: User, input: ListingInput, requestKey?: string): Promise<ManagedListing> {
   const record = await createOnce(ListingModel, requestKey, async () => {
     await assertSellsFor(user, input.businessId);
-    assertRoomFor('listings', await ListingModel.countDocuments({ sellerId: user.id }));
+    assertRoomFor('listings', await rawCollection(ListingModel).countDocuments({ sellerId: user.id }));
     await claimPhotos(user.id, { field: 'photoUrls', urls: input.photoUrls, use: 'public' });
     const now = new Date().toISOString();
     return insertListing({

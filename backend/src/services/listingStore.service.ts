@@ -1,6 +1,7 @@
 /** Every write to a listing goes through here, so that its revision and the read model follow it. */
 import type { QueryFilter } from 'mongoose';
 import type { Transaction } from '../database/transaction';
+import { rawCollection } from '../models/defineModel';
 import { FavoriteModel } from '../models/favorite.model';
 import { ListingModel, type ListingRecord } from '../models/listing.model';
 import { ReportModel } from '../models/report.model';
@@ -15,7 +16,7 @@ export async function findListing(tx: Transaction, id: string): Promise<ListingR
 
 export async function insertListing(listing: Omit<ListingRecord, 'revision'>): Promise<ListingRecord> {
   const record = { ...listing, revision: 1 };
-  await ListingModel.insertMany([record], { lean: true });
+  await rawCollection(ListingModel).insertOne(record);
   publicData.applyListing(record);
   return record;
 }

@@ -6,7 +6,7 @@ import type { User } from '@delta/shared/schemas/account';
 import type { Review, ReviewInput } from '@delta/shared/schemas/review';
 import { inTransaction, type Transaction } from '../database/transaction';
 import { BusinessModel, type BusinessRecord } from '../models/business.model';
-import { newId } from '../models/defineModel';
+import { newId, rawCollection } from '../models/defineModel';
 import { ReviewModel, toPublicReview, type ReviewRecord } from '../models/review.model';
 import { ApiError, notFound } from './ApiError';
 import { adjustRatings, type ReviewChange } from './rating.service';
@@ -53,10 +53,10 @@ function newBatch(): Batch {
 async function writeAll(tx: Transaction, saves: readonly Save[]): Promise<Outcome[]> {
   const { session } = tx;
   const pairs = saves.map(({ businessId, author }) => ({ businessId, authorId: author.id }));
-  const businesses = await BusinessModel.find({ _id: { $in: pairs.map((pair) => pair.businessId) } })
-    .session(session)
-    .lean();
-  const stored = await ReviewModel.find({ $or: pairs }).session(session).lean();
+  const businesses = await rawCollection(BusinessModel)
+    .find({ _id: { $in: pairs.map((pair) => pair.businessId) } }, { session })
+    .toArray();
+  const stored = await rawCollection(ReviewModel).find({ $or: pairs }, { session }).toArray();
 
   const latest = new Map<string, ReviewRecord>(stored.map((review) => [keyOf(review), review]));
   const changes: ReviewChange[] = [];
@@ -72,7 +72,7 @@ async function writeAll(tx: Transaction, saves: readonly Save[]): Promise<Outcom
   });
   if (!changes.length) return outcomes;
 
-  await ReviewModel.bulkWrite(
+  await rawCollection(ReviewModel).bulkWrite(
     changes.map(({ after: { _id, ...fields } }) => ({
       updateOne: { filter: { _id }, update: { $set: fields }, upsert: true },
     })),

@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { acceptEdit, type SyncedKind } from '@delta/shared/rules/sync';
 import type { Page, PageQuery } from '@delta/shared/schemas/query';
 import type { Deletion, EditStamp } from '@delta/shared/schemas/synced';
-import { isDuplicateKey, type RecordModel } from '../models/defineModel';
+import { isDuplicateKey, rawCollection, type RecordModel } from '../models/defineModel';
 import type { SyncedRecord } from '../models/synced.model';
 import { notFound } from './ApiError';
 import { assertRoomFor } from './limits';
@@ -46,13 +46,11 @@ export class SyncedCollection<Content extends object> {
         .digest('base64url');
     // Each round either stores the edit or finds that another one got in first and judges it again.
     for (;;) {
-      const current = await this.model.findById(id).lean<SyncedRecord<Content>>();
+      const { current, held } = await this.lookUp(id, ownerId);
       if (current && current.ownerId !== ownerId) throw notFound();
       const history = acceptEdit(this.kind, current, { editedAt, editId, deleted: !content }, Date.now());
       if (!history) return toVersion(current as SyncedRecord<Content>);
-      if (content && !current?.content) {
-        assertRoomFor(this.kind, await this.model.countDocuments({ ownerId, deleted: false }));
-      }
+      if (content && !current?.content) assertRoomFor(this.kind, held);
       await edit.beforeSave?.(current?.content ?? null);
       const record = {
         _id: id,
@@ -65,10 +63,23 @@ export class SyncedCollection<Content extends object> {
     }
   }
 
+  /** The stored version and the number of records that its writer holds, in one round trip. */
+  private async lookUp(id: string, ownerId: string): Promise<{ current: SyncedRecord<Content> | null; held: number }> {
+    const collection = rawCollection(this.model);
+    const counting = [{ $match: { ownerId, deleted: false } }, { $count: 'held' }];
+    const rows = await collection
+      .aggregate([{ $match: { _id: id } }, { $unionWith: { coll: collection.collectionName, pipeline: counting } }])
+      .toArray();
+    return {
+      current: (rows.find((row) => row._id === id) as SyncedRecord<Content> | undefined) ?? null,
+      held: rows.find((row) => 'held' in row)?.held ?? 0,
+    };
+  }
+
   private async replace(current: SyncedRecord<Content> | null, record: SyncedRecord<Content>): Promise<boolean> {
     try {
       const unchanged = { _id: record._id, editId: current?.editId ?? '' };
-      await this.model.replaceOne(unchanged, record, { upsert: true });
+      await rawCollection(this.model).replaceOne(unchanged, record, { upsert: true });
       return true;
     } catch (error) {
       if (isDuplicateKey(error)) return false;

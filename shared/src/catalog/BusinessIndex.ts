@@ -1,11 +1,11 @@
-import { distanceKm, type Point } from '../rules/geo';
+import type { Point } from '../rules/geo';
 import { CATEGORIES, SECTION_CATEGORIES, sectionOf, type Category } from '../rules/sections';
 import { foldText } from '../rules/text';
 import type { Business, BusinessFilter, BusinessQuery, NearbyGroup } from '../schemas/business';
 import type { Page } from '../schemas/query';
 import { businessMatcher } from './businessFilter';
-import { compareKeys, decodeCursor, toPage, type Keyed, type SortKey } from './paging';
-import { PointIndex } from './PointIndex';
+import { compareKeys, decodeCursor, pageBy, type SortKey } from './paging';
+import { gapBetween, PointIndex } from './PointIndex';
 import { RecordIndex } from './RecordIndex';
 import { SortedList } from './SortedList';
 
@@ -18,6 +18,11 @@ const ratingKey = ({ ratingAvg, ratingCount, name, id }: Business): SortKey => [
   foldText(name),
   id,
 ];
+
+const distanceKey = (origin: Point, business: Business): SortKey => [gapBetween(origin, business), business.id];
+
+const originOf = ({ sort, lat, lng }: BusinessFilter): Point | undefined =>
+  sort === 'distance' && lat !== undefined && lng !== undefined ? { lat, lng } : undefined;
 
 /** The approved businesses. The server and the phone answer every catalogue question with this. */
 export class BusinessIndex extends RecordIndex<Business> {
@@ -36,12 +41,14 @@ export class BusinessIndex extends RecordIndex<Business> {
   }
 
   page(query: BusinessQuery, now: number): Page<Business> {
-    return toPage(this.take(query, now, query.limit + 1, decodeCursor(query.cursor)), query);
+    const origin = originOf(query);
+    const found = this.take(query, now, query.limit + 1, decodeCursor(query.cursor));
+    return pageBy(origin ? (business) => distanceKey(origin, business) : ratingKey, found, query);
   }
 
   /** The matches in order, for callers that hold the catalogue and need no pages. */
   select(filter: BusinessFilter, now: number, limit = Infinity): Business[] {
-    return this.take(filter, now, limit).map((entry) => entry.item);
+    return this.take(filter, now, limit);
   }
 
   nearby(point: Point): NearbyGroup[] {
@@ -51,20 +58,17 @@ export class BusinessIndex extends RecordIndex<Business> {
     });
   }
 
-  private take(filter: BusinessFilter, now: number, limit: number, after?: SortKey): Keyed<Business>[] {
+  private take(filter: BusinessFilter, now: number, limit: number, after?: SortKey): Business[] {
     const matches = businessMatcher(filter, now);
-    const { sort, lat, lng, category, section } = filter;
-    if (sort !== 'distance' || lat === undefined || lng === undefined) {
-      return this.ratingOrder(category ?? section ?? 'all').take(matches, limit, after);
-    }
-    const origin = { lat, lng };
-    const keyOf = (business: Business): SortKey => [distanceKm(origin, business), business.id];
+    const { category, section } = filter;
+    const origin = originOf(filter);
+    if (!origin) return this.ratingOrder(category ?? section ?? 'all').take({ matches, after }, limit);
     const accepts = after
-      ? (business: Business): boolean => matches(business) && compareKeys(keyOf(business), after) > 0
+      ? (business: Business): boolean => matches(business) && compareKeys(distanceKey(origin, business), after) > 0
       : matches;
     const categories = category ? [category] : section ? SECTION_CATEGORIES[section] : CATEGORIES;
     const pointIndexes = categories.map((name) => this.pointsOf(name));
-    return PointIndex.nearest(pointIndexes, origin, limit, accepts).map((item) => ({ item, key: keyOf(item) }));
+    return PointIndex.nearest(pointIndexes, origin, limit, accepts);
   }
 
   private holdersOf({ category }: Business): (SortedList<Business> | PointIndex<Business>)[] {

@@ -17,7 +17,7 @@ export class RecentAnswers<Answer> {
     return this.answers.values();
   }
 
-  forget(isOutdated: (answer: Answer) => boolean): void {
-    for (const [key, answer] of this.answers) if (isOutdated(answer)) this.answers.delete(key);
+  clear(): void {
+    if (this.answers.size) this.answers.clear();
   }
 }

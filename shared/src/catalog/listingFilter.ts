@@ -1,5 +1,20 @@
+import { SELLER_TYPES } from '../rules/sections';
 import { foldText } from '../rules/text';
-import type { Listing, ListingFilter } from '../schemas/listing';
+import { CURRENCIES } from '../schemas/common';
+import { CONDITIONS, LISTING_KINDS, type Listing, type ListingFilter } from '../schemas/listing';
+
+const TRAITS: readonly string[] = [...LISTING_KINDS, ...CONDITIONS, ...SELLER_TYPES, ...CURRENCIES];
+const bitOf = (trait: string | undefined): number => (trait ? 1 << TRAITS.indexOf(trait) : 0);
+
+/** A bit for each chip that a listing answers to, or that a filter asks for. */
+export function traitsOf({
+  kind,
+  condition,
+  sellerType,
+  currency,
+}: Pick<ListingFilter, 'kind' | 'condition' | 'sellerType' | 'currency'>): number {
+  return bitOf(kind) | bitOf(condition) | bitOf(sellerType) | bitOf(currency);
+}
 
 /** Every part of a filter but its text. A listing that gives no length or year is outside any range of them. */
 export function listingMatcher(filter: ListingFilter): (listing: Listing) => boolean {

@@ -41,11 +41,18 @@ export function decodeCursor(cursor: string | undefined): SortKey | undefined {
   throw new InvalidCursorError();
 }
 
-/** Makes a page of up to `limit + 1` entries in order; the extra one only tells that more follow. */
-export function toPage<Item>(entries: readonly Keyed<Item>[], { limit }: Pick<PageQuery, 'limit'>): Page<Item> {
-  const last = entries.length > limit ? entries[limit - 1] : undefined;
-  return {
-    items: entries.slice(0, limit).map((entry) => entry.item),
-    nextCursor: last ? encodeCursor(last.key) : null,
-  };
+/** Makes a page of up to `limit + 1` items in order; the extra one only tells that more follow. */
+export function pageBy<Item>(
+  keyOf: (item: Item) => SortKey,
+  items: readonly Item[],
+  { limit }: Pick<PageQuery, 'limit'>,
+): Page<Item> {
+  const nextCursor = items.length > limit ? encodeCursor(keyOf(items[limit - 1] as Item)) : null;
+  return { items: items.slice(0, limit), nextCursor };
+}
+
+/** The same for items that come with their keys. */
+export function toPage<Item>(entries: readonly Keyed<Item>[], query: Pick<PageQuery, 'limit'>): Page<Item> {
+  const { items, nextCursor } = pageBy((entry) => entry.key, entries, query);
+  return { items: items.map((entry) => entry.item), nextCursor };
 }

@@ -7,7 +7,7 @@ export const DELTA_CENTRE: Point = { lat: -34.39, lng: -58.57 };
 export const DELTA_REGION = { south: -34.6, north: -33.85, west: -59.1, east: -58.1 } as const;
 
 const EARTH_RADIUS_KM = 6371;
-const RADIANS_PER_DEGREE = Math.PI / 180;
+export const RADIANS_PER_DEGREE = Math.PI / 180;
 export const KM_PER_DEGREE = EARTH_RADIUS_KM * RADIANS_PER_DEGREE;
 
 /** Haversine distance. */

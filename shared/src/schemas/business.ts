@@ -97,6 +97,8 @@ export const businessQuerySchema = z
   .object({
     section: z.enum(SECTIONS).optional(),
     category: categorySchema.optional(),
+    /** Like `category`, with those who give it as a speciality. */
+    trade: categorySchema.optional(),
     sort: z.enum(['rating', 'distance']).optional(),
     ...pointQuerySchema.partial().shape,
     withinKm: queryNumber(z.number().positive()).optional(),
