@@ -24,7 +24,10 @@ export const ListingModel = defineModel<ListingRecord>(
 export type SellingBusiness = Pick<Business, 'name' | 'category' | 'phone' | 'messageNumber' | 'email'>;
 
 /** Names each field, so that one added to the record stays private until it is added here. */
-export function toListing(record: ListingRecord, business: SellingBusiness | null | undefined): Listing {
+export function toListing(
+  record: Stored<Omit<Listing, 'sellerType'>>,
+  business: SellingBusiness | null | undefined,
+): Listing {
   const contacts = business ?? record;
   return {
     id: record._id,

@@ -1,6 +1,7 @@
 import { BusinessIndex } from '@delta/shared/catalog/BusinessIndex';
 import { ListingIndex } from '@delta/shared/catalog/ListingIndex';
 import type { Business, CatalogUpdate } from '@delta/shared/schemas/business';
+import type { Listing } from '@delta/shared/schemas/listing';
 import { toPublicBusiness, type BusinessRecord } from '../models/business.model';
 import { toListing, type ListingRecord, type SellingBusiness } from '../models/listing.model';
 
@@ -22,7 +23,7 @@ export class PublicData {
   private readonly owners = new Map<string, string | null>();
   private readonly listingRevisions = new Map<string, number>();
   /** Active listings that are public only while their business is, by business. */
-  private readonly stock = new Map<string, Map<string, ListingRecord>>();
+  private readonly stock = new Map<string, Map<string, Listing>>();
   private readonly stockedBy = new Map<string, string>();
 
   applyBusiness(record: BusinessRecord): void {
@@ -43,11 +44,8 @@ export class PublicData {
     if (record.revision <= (this.listingRevisions.get(record._id) ?? -1)) return;
     this.listingRevisions.set(record._id, record.revision);
     this.unstock(record._id);
-    if (record.status === 'active' && record.businessId) {
-      this.stockedBy.set(record._id, record.businessId);
-      this.stock.set(record.businessId, (this.stock.get(record.businessId) ?? new Map()).set(record._id, record));
-    }
-    this.publishListing(record);
+    if (record.status === 'active') this.offerListing(record);
+    else this.listings.delete(record._id);
   }
 
   /** Ids are never reused, so a deletion outranks every revision. */
@@ -93,15 +91,20 @@ export class PublicData {
     if (business) this.businesses.set(Object.freeze(business));
     else this.businesses.delete(id);
     if (SELLER_FIELDS.some((field) => business?.[field] !== previous?.[field])) {
-      for (const listing of this.stock.get(id)?.values() ?? []) this.publishListing(listing);
+      for (const listing of this.stock.get(id)?.values() ?? []) this.offerListing({ ...listing, _id: listing.id });
     }
   }
 
-  private publishListing(record: ListingRecord): void {
-    const business = record.businessId === null ? null : this.businesses.get(record.businessId);
-    if (record.status === 'active' && business !== undefined)
-      this.listings.set(Object.freeze(toListing(record, business)));
-    else this.listings.delete(record._id);
+  private offerListing(record: Parameters<typeof toListing>[0]): void {
+    const { _id: id, businessId } = record;
+    const business = businessId === null ? null : this.businesses.get(businessId);
+    const listing = Object.freeze(toListing(record, business));
+    if (businessId !== null) {
+      this.stockedBy.set(id, businessId);
+      this.stock.set(businessId, (this.stock.get(businessId) ?? new Map()).set(id, listing));
+    }
+    if (business === undefined) this.listings.delete(id);
+    else this.listings.set(listing);
   }
 
   private unstock(listingId: string): void {
