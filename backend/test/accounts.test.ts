@@ -33,6 +33,19 @@ describe('signing up and in', () => {
     expect((await signIn({ user: { email } })).status).toBe(200);
   });
 
+  test('accepting the terms is recorded and exported, refusing them makes no account, and silence records nothing', async () => {
+    const body = { email: `${randomUUID()}@example.com`, password: PASSWORD, displayName: 'Ana' };
+    const refused = await server.guest.send('POST', '/auth/sign-up', { ...body, acceptsTerms: false });
+    expect(refused).toMatchObject({ status: 422, body: { error: { fields: { acceptsTerms: 'terms_not_accepted' } } } });
+
+    const accepting = await signUpAt(server.url, { ...body, acceptsTerms: true });
+    await accepting.patch('/me', { termsAcceptedAt: null });
+    expect((await accepting.get('/me/export')).account.termsAcceptedAt).toBe(accepting.user.createdAt);
+
+    const silent = await signUpAt(server.url, { termsAcceptedAt: accepting.user.createdAt });
+    expect(silent.user.termsAcceptedAt).toBeNull();
+  });
+
   test('a sign-up whose reply was lost can be repeated', async () => {
     const body = { email: `${randomUUID()}@example.com`, password: PASSWORD, displayName: 'Ana' };
     const key = { 'Idempotency-Key': randomUUID() };

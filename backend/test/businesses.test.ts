@@ -87,6 +87,16 @@ describe('a moderator', () => {
     expect((await moderator.get('/me/businesses')).items).toEqual([]);
   });
 
+  test('who deletes a place with no owner is logged with its name', async () => {
+    const moderator = await server.newModerator();
+    const { id, name } = await moderator.post('/businesses/ownerless', businessInput());
+
+    await moderator.delete(`/businesses/${id}`);
+
+    const [entry] = (await moderator.get('/moderation/log')).items;
+    expect(entry).toMatchObject({ action: 'delete', targetId: id, actorName: 'Moderación', details: { label: name } });
+  });
+
   test('gives an imported row its pin, and can then approve it', async () => {
     const moderator = await server.newModerator();
     const { id } = await moderator.post('/businesses/ownerless', businessInput());

@@ -34,12 +34,16 @@ test('only the typed word deletes an account', async () => {
   for (const body of [undefined, { confirmation: 'sí' }, { confirmation: true }]) {
     expect((await account.send('DELETE', '/me', body)).status).toBe(422);
   }
-  expect(await server.guest.get(`/deletions/${account.user.id}`)).toEqual({ deleted: false });
+  expect(await server.guest.get(`/deletions/${account.user.id}`)).toEqual({ deleted: false, recorded: false });
 
   await account.delete('/me', { confirmation: ' delete ' });
   expect((await account.send('GET', '/me')).status).toBe(401);
-  expect(await server.guest.get(`/deletions/${account.user.id}`)).toEqual({ deleted: true });
+  expect(await server.guest.get(`/deletions/${account.user.id}`)).toEqual({ deleted: true, recorded: true });
   await signUpAt(server.url, { email: account.user.email });
+});
+
+test('an unknown account is gone, but no deletion of it is on record', async () => {
+  expect(await server.guest.get(`/deletions/${randomUUID()}`)).toEqual({ deleted: true, recorded: false });
 });
 
 test("no collection or file keeps anything of a deleted account, and other people's records are right", async () => {

@@ -19,7 +19,7 @@ test('data stored at format 1 opens whole', async () => {
   const ana = apiClient(server.url, token);
   const items = async (path) => (await ana.get(path)).items;
 
-  expect(user).toMatchObject({ audience: 'river_user', dock: { name: 'Los Sauces' } });
+  expect(user).toMatchObject({ audience: 'river_user', dock: { name: 'Los Sauces' }, termsAcceptedAt: null });
   expect(await items('/businesses')).toMatchObject([
     { name: 'Electro Ejemplo', ratingAvg: 4, hours: { fri: [['20:00', '02:00']] } },
     { name: 'Alquileres Demo', fleet: [{ priceDay: 40000 }] },

@@ -1,8 +1,9 @@
 import type { BlockedUser, User } from '@delta/shared/schemas/account';
 import { defineModel, type Stored } from './defineModel';
 
-export interface UserRecord extends Stored<Omit<User, 'blocked'>> {
+export interface UserRecord extends Stored<Omit<User, 'blocked' | 'termsAcceptedAt'>> {
   blocked?: BlockedUser[];
+  termsAcceptedAt?: string | null;
   passwordHash: string;
   /** The `Idempotency-Key` of the sign-up. */
   signUpKey?: string;
@@ -16,17 +17,17 @@ export const UserModel = defineModel<UserRecord>(
 );
 
 export function toUser(record: UserRecord): User {
-  const {
-    _id,
-    email,
-    displayName,
-    role,
-    language,
-    audience,
-    dock,
-    blocked = [],
-    createdAt,
-    deletionRequestedAt,
-  } = record;
-  return { id: _id, email, displayName, role, language, audience, dock, blocked, createdAt, deletionRequestedAt };
+  return {
+    id: record._id,
+    email: record.email,
+    displayName: record.displayName,
+    role: record.role,
+    language: record.language,
+    audience: record.audience,
+    dock: record.dock,
+    blocked: record.blocked ?? [],
+    createdAt: record.createdAt,
+    termsAcceptedAt: record.termsAcceptedAt ?? null,
+    deletionRequestedAt: record.deletionRequestedAt,
+  };
 }

@@ -11,13 +11,18 @@ import { logAction } from './log.service';
 import { hashPassword, isPasswordRight } from './password.service';
 import { startSession } from './session.service';
 
-export async function signUp({ password, ...profile }: SignUpInput, signUpKey?: string): Promise<SignedIn> {
+export async function signUp(
+  { password, acceptsTerms, ...profile }: SignUpInput,
+  signUpKey?: string,
+): Promise<SignedIn> {
+  const now = new Date().toISOString();
   const record: UserRecord = {
     _id: newId(),
     ...profile,
     passwordHash: await hashPassword(password),
     signUpKey,
-    createdAt: new Date().toISOString(),
+    createdAt: now,
+    termsAcceptedAt: acceptsTerms ? now : null,
     deletionRequestedAt: null,
   };
   try {

@@ -100,6 +100,8 @@ export function editBusiness(user: User, id: string, changes: Record<string, unk
 export function deleteBusiness(user: User, id: string): Promise<void> {
   return inTransaction(async (tx) => {
     const record = await findEditableBusiness(tx, user, id);
+    // The entry keeps the name, since there will be no record to look it up in.
+    if (record.ownerId === null) await logChange(tx, user, record, 'delete', { label: record.name });
     await ((await wasClaimed(tx, record)) ? releasePlace(tx, record) : removeBusiness(tx, id));
   });
 }

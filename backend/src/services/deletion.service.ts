@@ -1,6 +1,9 @@
+import { createHash } from 'node:crypto';
 import { MINUTE_MS } from '@delta/shared/rules/deltaTime';
+import type { DeletionStatus } from '@delta/shared/schemas/account';
 import { LRUCache } from 'lru-cache';
 import { logger } from '../config/logger';
+import { DeletedAccountModel } from '../models/deletedAccount.model';
 import { UserModel } from '../models/user.model';
 import { sessionCache } from '../readModel/sessionCache';
 import { eraseEverythingOf } from './erasure.service';
@@ -10,6 +13,8 @@ import { eraseEverythingOf } from './erasure.service';
  * These accounts are swept again for that long. They are kept in memory so that the database holds no trace of them.
  */
 const justDeleted = new LRUCache<string, true>({ max: 1000, ttl: 6 * MINUTE_MS });
+
+const hashOf = (userId: string): string => createHash('sha256').update(userId).digest('base64url');
 
 /** Once the request is stored the account is closed, and whatever fails here is left to `finishDeletions`. */
 export async function deleteAccount(userId: string): Promise<void> {
@@ -27,14 +32,18 @@ export async function finishDeletions(): Promise<void> {
   for (const userId of new Set([...requested, ...justDeleted.keys()])) await tryToFinish(userId);
 }
 
-export async function isDeleted(userId: string): Promise<boolean> {
-  return !(await UserModel.exists({ _id: userId, deletionRequestedAt: null }));
+export async function deletionStatus(userId: string): Promise<DeletionStatus> {
+  const user = await UserModel.findById(userId, 'deletionRequestedAt').lean();
+  if (!user) return { deleted: true, recorded: Boolean(await DeletedAccountModel.exists({ _id: hashOf(userId) })) };
+  const isRequested = user.deletionRequestedAt !== null;
+  return { deleted: isRequested, recorded: isRequested };
 }
 
 /** The user's own record goes last: while it is there, the job comes back. */
 async function tryToFinish(userId: string): Promise<void> {
   try {
     await eraseEverythingOf(userId);
+    await DeletedAccountModel.replaceOne({ _id: hashOf(userId) }, {}, { upsert: true });
     await UserModel.deleteOne({ _id: userId });
   } catch (err) {
     logger.error({ err }, 'An account was not fully deleted; it will be tried again');

@@ -1,5 +1,5 @@
 import type { Listing, MarketSearch } from '@delta/shared/schemas/listing';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { listingFromLists } from '../services/listings.service';
 import { isNotFound } from '../services/RequestError';
 import { useApi, useApiList, type ListSource, type Remote } from './useApi';
@@ -7,12 +7,7 @@ import { useBlockedIds } from './useBlocked';
 
 export function useListing(id: string | undefined): Remote<Listing> {
   const remote = useApi('getListing', { params: { id: id ?? '' } }, { enabled: id !== undefined });
-  const known = id && !isNotFound(remote.error) ? (remote.data ?? listingFromLists(id)) : undefined;
-  // Signing in empties the stored reads. A public listing stays on screen meanwhile, with the action that waits on it.
-  const [last, setLast] = useState(known);
-  if (known && known !== last) setLast(known);
-  const isStillPublic = last?.status === 'active' && last.id === id && !isNotFound(remote.error);
-  return { ...remote, data: known ?? (isStillPublic ? last : undefined) };
+  return { ...remote, data: id && !isNotFound(remote.error) ? (remote.data ?? listingFromLists(id)) : undefined };
 }
 
 export function useListings(search: MarketSearch): ListSource<Listing> {

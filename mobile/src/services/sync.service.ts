@@ -15,6 +15,9 @@ const NO_RECORDS = { trips: {}, boats: {} };
 /** Editors save each keystroke on the device. The server hears of them when the typing pauses. */
 const TYPING_PAUSE_MS = 800;
 
+const FIRST_SYNC_PATIENCE_MS = 3000;
+
+let isLaunch = true;
 let records: SyncedRecords | undefined;
 let typingPause: ReturnType<typeof setTimeout> | undefined;
 
@@ -22,6 +25,8 @@ let typingPause: ReturnType<typeof setTimeout> | undefined;
 export const useSyncedState = create<SyncedState>(() => ({ ...NO_RECORDS, loaded: false }));
 
 watchAccount((userId) => {
+  const isSignIn = !isLaunch;
+  isLaunch = false;
   records?.close();
   records = undefined;
   useSyncedState.setState({ ...NO_RECORDS, loaded: !userId });
@@ -33,9 +38,28 @@ watchAccount((userId) => {
     now: serverNow,
     newId,
   });
-  own.state.subscribe((state) => own === records && useSyncedState.setState(state));
   records = own;
+  showRecords(own, isSignIn);
 });
+
+/** A device just signed in to may lack the account's trips and boats, which a new trip takes its defaults from. */
+function showRecords(own: SyncedRecords, awaitsSync: boolean): void {
+  let isReady = !awaitsSync;
+  const show = (): void => {
+    const state = own.state.getState();
+    if (own === records) useSyncedState.setState({ ...state, loaded: state.loaded && isReady });
+  };
+  own.state.subscribe(show);
+  if (isReady) return;
+  const patience = setTimeout(stopWaiting, FIRST_SYNC_PATIENCE_MS);
+  own.sync().then(stopWaiting, stopWaiting);
+
+  function stopWaiting(): void {
+    clearTimeout(patience);
+    isReady = true;
+    show();
+  }
+}
 
 /** Never rejects: what could not be sent keeps waiting. */
 export const syncRecords = coalesce(async () => records?.sync().catch(() => {}));

@@ -60,5 +60,15 @@ export const rows = new Rows(AsyncStorage);
 /** Large rows that can be downloaded again, kept apart so that they never crowd the others out. */
 export const bulkRows = new Rows(bulkStorage);
 
+const GUEST = 'guest';
+
 export const deviceKey = (name: string): string => `device.${name}`;
-export const accountKey = (userId: string | undefined, name = ''): string => `account.${userId ?? 'guest'}.${name}`;
+export const accountKey = (userId: string | undefined, name = ''): string => `account.${userId ?? GUEST}.${name}`;
+
+/** The accounts that have anything on this device, signed in or not. */
+export async function storedAccountIds(): Promise<Set<string>> {
+  const keys = await Promise.all([rows, bulkRows].map((storage) => storage.keysUnder('account.')));
+  const ids = new Set(keys.flat().flatMap((key) => key.split('.')[1] ?? []));
+  ids.delete(GUEST);
+  return ids;
+}

@@ -16,7 +16,7 @@ export const accountRoutes = {
     method: 'POST',
     path: '/auth/sign-up',
     access: 'public',
-    summary: 'Creates an account, which accepts the terms of use, and signs it in.',
+    summary: 'Creates an account and signs it in. `acceptsTerms` records that its user accepted the terms of use.',
     body: signUpSchema,
     creates: true,
     response: signedInSchema,

@@ -1,5 +1,10 @@
-import * as z from 'zod';
-import { accountExportSchema, blockInputSchema, deletionRequestSchema, userSchema } from '../schemas/account';
+import {
+  accountExportSchema,
+  blockInputSchema,
+  deletionRequestSchema,
+  deletionStatusSchema,
+  userSchema,
+} from '../schemas/account';
 import { idParams, noContent } from '../schemas/common';
 import type { RouteTable } from './route';
 
@@ -23,9 +28,9 @@ export const privacyRoutes = {
     method: 'GET',
     path: '/deletions/:id',
     access: 'public',
-    summary: 'Whether an account is gone, for a caller whose `DELETE /me` got no reply. An unknown id counts as gone.',
+    summary: 'Whether an account is gone, as an unknown one is, and whether this server has `recorded` its deletion.',
     params: idParams,
-    response: z.object({ deleted: z.boolean() }),
+    response: deletionStatusSchema,
   },
   blockUser: {
     method: 'PUT',

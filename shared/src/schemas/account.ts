@@ -29,6 +29,8 @@ export const userSchema = z.object({
   dock: dockSchema.nullable(),
   blocked: z.array(blockedUserSchema).default([]),
   createdAt: instantSchema,
+  /** Null for an account made through the API without `acceptsTerms`. */
+  termsAcceptedAt: instantSchema.nullable().default(null),
   deletionRequestedAt: instantSchema.nullable(),
 });
 export type User = z.infer<typeof userSchema>;
@@ -36,6 +38,7 @@ export type User = z.infer<typeof userSchema>;
 export const passwordField = z.string().min(8, 'password_too_short').max(200);
 const knownPasswordField = z.string().min(1, 'required').max(200);
 const displayNameField = requiredTextField(60);
+const acceptanceField = z.literal(true, 'terms_not_accepted');
 
 export const signInSchema = z.object({ email: emailField, password: knownPasswordField });
 export type SignInInput = z.output<typeof signInSchema>;
@@ -48,8 +51,12 @@ export const signUpSchema = z.object({
   language: languageSchema.default('es'),
   audience: audienceSchema.nullable().default(null),
   dock: dockSchema.nullable().default(null),
+  acceptsTerms: acceptanceField.optional(),
 });
 export type SignUpInput = z.output<typeof signUpSchema>;
+
+/** A person must accept the terms. Only a program may leave the field out. */
+export const signUpFormSchema = signUpSchema.extend({ acceptsTerms: acceptanceField });
 
 export const userChangesSchema = z
   .object({
@@ -84,6 +91,13 @@ export const deletionRequestSchema = z.object({
     .toUpperCase()
     .refine((word) => Object.values(DELETION_WORDS).includes(word), 'wrong_confirmation'),
 });
+
+export const deletionStatusSchema = z.object({
+  deleted: z.boolean(),
+  /** False for an account that is only unknown, as after a start on the wrong database. */
+  recorded: z.boolean().default(false),
+});
+export type DeletionStatus = z.infer<typeof deletionStatusSchema>;
 
 const exportedRecords = z.array(z.record(z.string(), z.unknown()));
 

@@ -11,7 +11,7 @@ const es = {
     displayName: 'Tu nombre',
     displayNameHint: 'Así te ven en reseñas y avisos. Tu correo no se muestra.',
     hasBusiness: 'Tengo un negocio en el Delta',
-    acceptance: 'Al crear tu cuenta aceptás los términos de uso y la política de privacidad.',
+    acceptance: 'Acepto los términos de uso y la política de privacidad',
   },
   password: {
     change: 'Cambiar contraseña',
@@ -49,6 +49,7 @@ const es = {
     wrong_credentials: 'El correo o la contraseña no coinciden.',
     email_taken: 'Ese correo ya tiene una cuenta.',
     password_too_short: 'Usá al menos 8 caracteres.',
+    terms_not_accepted: 'Para crear tu cuenta tenés que aceptarlos.',
   },
 };
 
@@ -65,7 +66,7 @@ const en: typeof es = {
     displayName: 'Your name',
     displayNameHint: 'Shown on your reviews and listings. Your address never is.',
     hasBusiness: 'I run a business in the Delta',
-    acceptance: 'By creating your account you accept the terms of use and the privacy policy.',
+    acceptance: 'I accept the terms of use and the privacy policy',
   },
   password: {
     change: 'Change password',
@@ -103,6 +104,7 @@ const en: typeof es = {
     wrong_credentials: 'The address or the password is wrong.',
     email_taken: 'That address already has an account.',
     password_too_short: 'Use at least 8 characters.',
+    terms_not_accepted: 'You need to accept them to create your account.',
   },
 };
 

@@ -36,7 +36,7 @@ const es = {
       { title: 'Responsable', text: 'Tus datos están a cargo de {{operator}}.' },
       {
         title: 'Qué guardamos',
-        text: 'Sin cuenta no guardamos nada tuyo en el servidor. Con cuenta: tu correo, tu nombre, una huella de tu contraseña, tus preferencias y tu muelle, y lo que cargues: avisos, reseñas, negocios, fotos, salidas, barcos, documentos, favoritos, denuncias y bloqueos. Lo usamos solo para darte el servicio.',
+        text: 'Sin cuenta no guardamos nada tuyo en el servidor. Con cuenta: tu correo, tu nombre, una huella de tu contraseña, cuándo aceptaste los términos, tus preferencias y tu muelle, y lo que cargues: avisos, reseñas, negocios, fotos, salidas, barcos, documentos, favoritos, denuncias y bloqueos. Lo usamos solo para darte el servicio.',
       },
       {
         title: 'Quién lo ve',
@@ -52,7 +52,7 @@ const es = {
       },
       {
         title: 'Tus derechos',
-        text: 'Desde tu Perfil podés descargar tus datos, corregirlos y eliminar tu cuenta. Los guardamos hasta que la elimines; las copias de seguridad anteriores los conservan hasta que se descartan. También podés reclamar ante la Agencia de Acceso a la Información Pública (Ley 25.326).',
+        text: 'Desde tu Perfil podés descargar tus datos, corregirlos y eliminar tu cuenta. Los guardamos hasta que la elimines; las copias de seguridad anteriores los conservan hasta que se descartan. Después solo queda una huella del número de la cuenta, para que tus otros equipos borren su copia. También podés reclamar ante la Agencia de Acceso a la Información Pública (Ley 25.326).',
       },
     ],
   },
@@ -113,7 +113,7 @@ const en: typeof es = {
       { title: 'Who is responsible', text: 'Your data is held by {{operator}}.' },
       {
         title: 'What we keep',
-        text: 'Without an account the server keeps nothing of yours. With one: your e-mail address, your name, a hash of your password, your preferences and dock, and what you add: listings, reviews, businesses, photos, trips, boats, documents, favourites, reports and blocks. We use it only to provide the service.',
+        text: 'Without an account the server keeps nothing of yours. With one: your e-mail address, your name, a hash of your password, when you accepted the terms, your preferences and dock, and what you add: listings, reviews, businesses, photos, trips, boats, documents, favourites, reports and blocks. We use it only to provide the service.',
       },
       {
         title: 'Who sees it',
@@ -129,7 +129,7 @@ const en: typeof es = {
       },
       {
         title: 'Your rights',
-        text: "From your Profile you can download your data, correct it and delete your account. We keep it until you do; earlier backups hold it until they are discarded. You may also complain to Argentina's Agencia de Acceso a la Información Pública (Law 25.326).",
+        text: "From your Profile you can download your data, correct it and delete your account. We keep it until you do; earlier backups hold it until they are discarded. After that only a hash of the account's number remains, so that your other devices erase their copies. You may also complain to Argentina's Agencia de Acceso a la Información Pública (Law 25.326).",
       },
     ],
   },
