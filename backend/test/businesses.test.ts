@@ -75,6 +75,18 @@ describe('an owner', () => {
     expect(await server.guest.get(`/businesses/${claimed.id}`)).toMatchObject({ hasOwner: false, ratingCount: 1 });
     expect((await author.get('/me/reviews')).items).toMatchObject([{ businessId: claimed.id }]);
   });
+
+  test('who hands back a place takes their own photos along, and leaves those that it had', async () => {
+    const owner = await server.newUser();
+    const [earlier, own] = [await server.newPhoto(await server.newModerator()), await server.newPhoto(owner)];
+    const { id } = await server.approvedBusiness(owner);
+    await arrange(id, { importKey: 'node/2', photoUrls: [earlier] });
+    await owner.patch(`/businesses/${id}`, { photoUrls: [own, earlier] });
+
+    await owner.delete(`/businesses/${id}`);
+
+    expect((await server.guest.get(`/businesses/${id}`)).photoUrls).toEqual([earlier]);
+  });
 });
 
 describe('a moderator', () => {
