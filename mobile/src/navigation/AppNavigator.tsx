@@ -12,6 +12,7 @@ import { linking } from './linking';
 import { ScreenGate } from './ScreenGate';
 import { SCREENS, STACK_NAMES, TAB_NAMES, type StackParams, type TabParams } from './screens';
 import { TabBar } from './TabBar';
+import { withoutReordering } from './withoutReordering';
 
 export const navigator = createNavigationContainerRef<StackParams>();
 
@@ -66,7 +67,11 @@ export function AppNavigator(): ReactElement {
         colors: { ...DefaultTheme.colors, primary: colors.primary, background: colors.page, card: colors.card },
       }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        UNSTABLE_router={withoutReordering}
+        // From iOS 26 a swipe anywhere would go back, so dragging a map to the right would leave its screen.
+        screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
+      >
         <Stack.Screen name="Tabs" component={Tabs} />
         {STACK_NAMES.map((name) => (
           // One screen for each record, so that going from a business to another and back works.

@@ -1,5 +1,5 @@
 import type { PhotoSize } from '@delta/shared/schemas/files';
-import { Image } from 'expo-image';
+import { Image, type ImageProps } from 'expo-image';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
@@ -25,6 +25,11 @@ export function photoAddress(url: string, size: PhotoSize): string {
   return url.startsWith('/api/') ? `${SERVER_URL}${url}${size === 'card' ? '?size=card' : ''}` : url;
 }
 
+/** A file on the device may be private, and a copy in the image cache would outlast its account. */
+export function photoSource(url: string, size: PhotoSize): Pick<ImageProps, 'source' | 'cachePolicy'> {
+  return { source: photoAddress(url, size), cachePolicy: url.startsWith('file:') ? 'none' : 'disk' };
+}
+
 export function Photo({ url, size = 'card', icon, accent = 'blue', label = '', className }: Props): ReactElement {
   const color = useTheme().accent(accent);
   return (
@@ -33,7 +38,7 @@ export function Photo({ url, size = 'card', icon, accent = 'blue', label = '', c
       <Icon icon={icon} accent={accent} size={44} />
       {/* The key keeps a recycled card from showing its previous item's photo. */}
       {url ? (
-        <Image key={url} source={photoAddress(url, size)} accessibilityLabel={label} style={StyleSheet.absoluteFill} />
+        <Image key={url} {...photoSource(url, size)} accessibilityLabel={label} style={StyleSheet.absoluteFill} />
       ) : null}
     </View>
   );
