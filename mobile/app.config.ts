@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withAndroidManifest, type ConfigPlugin } from 'expo/config-plugins';
 
 const BRAND_BLUE = '#0B4F9C';
 const APP_ID = 'ar.deltanautico.app';
@@ -9,12 +10,14 @@ const PERMISSION_TEXTS = {
       'Usamos tu posición para mostrarte lo que hay cerca y para que puedas decir dónde estás en una emergencia.',
     NSPhotoLibraryUsageDescription: 'Elegí fotos para tus publicaciones, tu negocio o tu barco.',
     NSCameraUsageDescription: 'Sacá fotos de lo que vendés, de tu negocio, de tu barco y de sus papeles.',
+    NSMotionUsageDescription: 'La app no lee tu actividad física ni te pide acceso a ella.',
   },
   en: {
     NSLocationWhenInUseUsageDescription:
       'We use your position to show what is nearby, and so that you can say where you are in an emergency.',
     NSPhotoLibraryUsageDescription: 'Choose photos for your listings, your business or your boat.',
     NSCameraUsageDescription: 'Take photos of what you sell, your business, your boat and its papers.',
+    NSMotionUsageDescription: 'The app neither reads your physical activity nor asks for access to it.',
   },
 };
 
@@ -24,19 +27,21 @@ const config: ExpoConfig = {
   scheme: 'deltanautico',
   version: '0.1.0',
   icon: './assets/icon.png',
+  // Sideways, a phone's keyboard leaves no room between the header and the save bar. An iPad still turns.
+  orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   locales: { es: { ios: PERMISSION_TEXTS.es }, en: { ios: PERMISSION_TEXTS.en } },
   ios: {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
-    infoPlist: { CFBundleAllowMixedLocalizations: true },
+    infoPlist: { CFBundleAllowMixedLocalizations: true, LSApplicationQueriesSchemes: ['tel'] },
   },
   android: {
     package: APP_ID,
     adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: BRAND_BLUE },
-    // The system's pickers hand over single files, so the app needs no storage permission.
-    blockedPermissions: ['READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE', 'SYSTEM_ALERT_WINDOW', 'VIBRATE'].map(
+    // The system's pickers hand over single files, so the app never reads shared storage.
+    blockedPermissions: ['READ_EXTERNAL_STORAGE', 'SYSTEM_ALERT_WINDOW', 'VIBRATE'].map(
       (name) => `android.permission.${name}`,
     ),
   },
@@ -50,7 +55,8 @@ const config: ExpoConfig = {
         locationWhenInUsePermission: PERMISSION_TEXTS.es.NSLocationWhenInUseUsageDescription,
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
-        motionUsagePermission: false,
+        // Never shown. The library links Core Motion, and the App Store refuses an upload that has no text for it.
+        motionUsagePermission: PERMISSION_TEXTS.es.NSMotionUsageDescription,
       },
     ],
     [
@@ -66,4 +72,14 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+/** expo-image-picker opens the camera on Android 9 and older only with this permission. Newer phones never see it. */
+const withOldCameraPermission: ConfigPlugin = (base) =>
+  withAndroidManifest(base, (project) => {
+    for (const { $: permission } of project.modResults.manifest['uses-permission'] ?? []) {
+      if (permission['android:name'].endsWith('.WRITE_EXTERNAL_STORAGE'))
+        Object.assign(permission, { 'android:maxSdkVersion': '28', 'tools:replace': 'android:maxSdkVersion' });
+    }
+    return project;
+  });
+
+export default withOldCameraPermission(config);

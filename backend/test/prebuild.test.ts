@@ -40,7 +40,9 @@ test('the generated phone projects ask only for what the app uses', () => {
     'ACCESS_COARSE_LOCATION',
     'ACCESS_FINE_LOCATION',
     'INTERNET',
+    'WRITE_EXTERNAL_STORAGE',
   ]);
+  expect(manifest).toMatch(/WRITE_EXTERNAL_STORAGE" android:maxSdkVersion="28"/);
   expect(manifest).toContain('android:scheme="deltanautico"');
   expect(manifest).toContain('android:fullBackupContent="@xml/secure_store_backup_rules"');
   expect(manifest).toContain('android:dataExtractionRules="@xml/secure_store_data_extraction_rules"');
@@ -49,6 +51,7 @@ test('the generated phone projects ask only for what the app uses', () => {
   const expected = [
     'NSCameraUsageDescription',
     'NSLocationWhenInUseUsageDescription',
+    'NSMotionUsageDescription',
     'NSPhotoLibraryUsageDescription',
   ];
   for (const file of ['/Info.plist', 'es.lproj/InfoPlist.strings', 'en.lproj/InfoPlist.strings'])
