@@ -164,6 +164,18 @@ test('a backup replaces an earlier backup and nothing else', async () => {
   expect(readdirSync(folder).sort()).toEqual(['delta.backup', 'notes.txt']);
 });
 
+test("a stopped server's own database is backed up every time", async () => {
+  const environment = { DATA_DIR: scratchFolder(), PORT: '0' };
+  const running = await serve(environment);
+  await signUpAt(running.url);
+  await running.stop();
+
+  for (let run = 0; run < 5; run++) {
+    const backedUp = await runCommand(['backup', path.join(scratchFolder(), 'delta.backup')], environment);
+    expect(backedUp).toMatchObject({ code: 0, stdout: expect.stringContaining('accounts 1,') });
+  }
+});
+
 test("a running server's own database moves to an empty folder", async () => {
   const [from, to] = [scratchFolder(), scratchFolder()].map((DATA_DIR) => ({ DATA_DIR, PORT: '0' }));
   const running = await serve(from);

@@ -16,6 +16,8 @@ export async function writeBackup(file: string): Promise<Map<string, number>> {
   if (existsSync(file) && statSync(file).size > 0 && !(await readHeader(file))) {
     throw new OperatorError(`${file} exists and is not a backup; choose another name.`);
   }
+  // A database that has just started has no snapshot to give until a write commits, which this kind of read waits for.
+  await MetaModel.exists({ _id: 'database' }).read('primary').readConcern('linearizable');
   const session = mongoose.connection.getClient().startSession({ snapshot: true });
   const counts = new Map<string, number>();
   try {
