@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { readFileSync, writeFileSync } from 'node:fs';
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { connect, createServer } from 'node:net';
 import path from 'node:path';
 import { mongo } from 'mongoose';
@@ -85,6 +85,16 @@ test('a data folder that cannot be made gets one sentence', async () => {
     stderr: expect.stringMatching(ONE_SENTENCE),
   });
 });
+
+test.each(['moderator add ana@example.com', 'reset-password ana@example.com', 'backup delta.backup'])(
+  '%s in the wrong folder says so, and starts no database there',
+  async (command) => {
+    const DATA_DIR = scratchFolder();
+    const { code, stderr } = await runCommand(command.split(' '), { DATA_DIR });
+    expect([code, stderr]).toEqual([1, expect.stringContaining(`There is no database in ${DATA_DIR}`)]);
+    expect(readdirSync(DATA_DIR)).toEqual([]);
+  },
+);
 
 test('a busy port gets one sentence', async () => {
   const port = await occupy(0);

@@ -1,19 +1,16 @@
-import { existsSync } from 'node:fs';
 import { Command } from 'commander';
 import { isFileError } from '../backup/archive';
 import { describeCounts } from '../backup/collections';
 import { writeBackup } from '../backup/writeBackup';
 import { OperatorError } from '../config/OperatorError';
-import { loadSettings } from '../config/settings';
 import { connectDatabase } from '../database/connection';
+import { requireExistingDatabase } from './withDatabase';
 
 export const backupCommand = new Command('backup')
   .description('copy every record and file, as they are at one instant, into one file; the server may be running')
   .argument('<file>', 'where to write it; an earlier backup of that name is replaced')
   .action(async (file: string) => {
-    const { MONGO_URI, DATA_DIR } = loadSettings(process.env);
-    // A mistyped folder must not become a new database whose backup replaces a real one.
-    if (!MONGO_URI && !existsSync(DATA_DIR)) throw new OperatorError(`There is no database in ${DATA_DIR}.`);
+    requireExistingDatabase();
     const { release } = await connectDatabase();
     try {
       console.log(`Backed up to ${file}: ${describeCounts(await writeBackup(file))}.`);

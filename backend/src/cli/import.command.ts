@@ -14,7 +14,7 @@ export const importCommand = new Command('import')
   .action(async (file: string, options: ImportOptions) => {
     console.error(`Reading ${file}…`);
     const entries = await readEntries(file);
-    console.error(`Checking ${entries.length} entries…`);
+    console.error(`Checking ${entries.length} ${entries.length === 1 ? 'entry' : 'entries'}…`);
     const onProgress = (written: number, total: number): void => console.error(`Written ${written} of ${total}`);
     const outcomes = await withDatabase(() => importEntries(entries, { ...options, onProgress }));
     for (const { where, name, result, notes } of outcomes) {

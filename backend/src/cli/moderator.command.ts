@@ -1,7 +1,7 @@
 import { Command } from 'commander';
 import { OperatorError } from '../config/OperatorError';
 import { setModerator } from '../services/account.service';
-import { withDatabase } from './withDatabase';
+import { requireExistingDatabase, withDatabase } from './withDatabase';
 
 export const moderatorCommand = new Command('moderator').description('make or unmake a moderator');
 
@@ -14,6 +14,7 @@ for (const [name, isModerator] of [
     .description(isModerator ? 'make an existing account a moderator' : 'make a moderator an ordinary user again')
     .argument('<email>', "the account's sign-in address")
     .action(async (typed: string) => {
+      requireExistingDatabase();
       const email = typed.trim().toLowerCase();
       if (!(await withDatabase(() => setModerator(email, isModerator)))) {
         throw new OperatorError(`No account has the address ${email}; sign up in the app first.`);
