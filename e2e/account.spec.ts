@@ -144,6 +144,19 @@ test('an account that the database merely lacks keeps its unsent edits', async (
   expect(await foundOnDevice(page, ['Yacaré'])).toEqual(['Yacaré']);
 });
 
+test('an account whose session ended leaves the device when another signs in', async ({ page, server }) => {
+  const [first, second] = [await server.newUser(), await server.newUser()];
+  await putTrip(first, { name: 'Yacaré' });
+  await signIn(page, first);
+  await expect.poll(() => foundOnDevice(page, ['Yacaré'])).toEqual(['Yacaré']);
+  await first.post('/auth/password', { currentPassword: PASSWORD, newPassword: NEW_PASSWORD });
+  await page.reload();
+
+  await submitSignIn(page, second);
+
+  await expect.poll(() => foundOnDevice(page, [first.user.id, 'Yacaré'])).toEqual([]);
+});
+
 test("a trip started on signing in to a new device has the account's boat and fuel price", async ({ page, server }) => {
   const account = await server.newUser();
   const boat = await putBoat(account);

@@ -86,9 +86,12 @@ async function adoptAccount(user: User): Promise<void> {
 
 async function enter({ user, token }: SignedIn): Promise<void> {
   const previous = useSession.getState().user;
+  const keepsEdits = unsentCount() > 0;
   // A guest's choice fills in only what the account has not chosen; another account's choice never carries over.
   await adoptPreferences(user, ({ unsent }) =>
     unsent.filter((name) => (previous ? previous.id === user.id : user[name] === null)),
   );
   await setSession({ user, token });
+  // An account whose session ended leaves as it would by signing out.
+  if (previous && previous.id !== user.id && !keepsEdits) await eraseAccountData(previous.id);
 }
