@@ -82,6 +82,7 @@ test('two API processes on three members lose nothing when the primary is killed
   }
 
   await workload.finish(environment.MONGO_URI);
+  expect(Math.max(...delays)).toBeLessThan(1000);
   console.log(
     `${workload.acknowledged()} writes acknowledged, none lost; the other process followed within ${Math.max(...delays)} ms`,
   );
