@@ -1,10 +1,11 @@
+import { builtinModules } from 'node:module';
 import js from '@eslint/js';
 import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
 
-const NODE = { regex: '^node:', message: 'This code also runs on phones.' };
+const NODE = { regex: `^(node:.*|${builtinModules.join('|')})$`, message: 'This code also runs on phones.' };
 const REACT = { regex: '^(react|expo)', message: 'Shared code knows neither React nor Expo.' };
 const ICON_BARREL = {
   regex: '^lucide-react-native$',
@@ -27,6 +28,11 @@ const forbid = (files, ...patterns) => ({
   rules: { '@typescript-eslint/no-restricted-imports': ['error', { patterns: [OTHER_WORKSPACE, ...patterns] }] },
 });
 
+const forbidInApp = (files, ...patterns) => forbid(files, NODE, ICON_BARREL, ...patterns);
+
+const ABOVE_SERVICES = ['routes', 'middlewares', 'jobs', 'cli', 'backup', 'importer', 'demo'];
+const ABOVE_HOOKS = ['navigation', 'screens', 'components'];
+
 export default defineConfig(
   globalIgnores(['**/dist', 'data', 'test-results', 'mobile/{android,ios,.expo}']),
   js.configs.recommended,
@@ -46,13 +52,13 @@ export default defineConfig(
 
   forbid('shared/src/**', NODE, REACT),
   forbid('backend/src/**'),
-  forbid('backend/src/services/**', folders('routes', 'middlewares', 'jobs', 'cli')),
-  forbid('backend/src/readModel/**', folders('routes', 'middlewares', 'jobs', 'cli', 'services')),
-  forbid(
-    'backend/src/{models,database,config}/**',
-    folders('routes', 'middlewares', 'jobs', 'cli', 'services', 'readModel'),
-  ),
-  forbid('mobile/src/**', NODE, ICON_BARREL),
-  forbid('mobile/src/{components,hooks}/**', NODE, ICON_BARREL, folders('screens')),
-  forbid('mobile/src/{services,store}/**', NODE, ICON_BARREL, folders('screens', 'components', 'hooks', 'navigation')),
+  forbid('backend/src/routes/**', folders('jobs', 'cli', 'models')),
+  forbid('backend/src/services/**', folders(...ABOVE_SERVICES)),
+  forbid('backend/src/readModel/**', folders(...ABOVE_SERVICES, 'services')),
+  forbid('backend/src/{models,database,config}/**', folders(...ABOVE_SERVICES, 'services', 'readModel')),
+  forbidInApp('mobile/src/**'),
+  forbidInApp('mobile/src/components/**', folders('screens', 'navigation')),
+  forbidInApp('mobile/src/hooks/**', folders(...ABOVE_HOOKS)),
+  forbidInApp('mobile/src/{services,i18n,theme}/**', folders(...ABOVE_HOOKS, 'hooks')),
+  forbidInApp('mobile/src/store/**', folders(...ABOVE_HOOKS, 'hooks', 'services')),
 );

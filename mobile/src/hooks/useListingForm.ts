@@ -1,10 +1,10 @@
 import { USUAL_CURRENCY } from '@delta/shared/rules/listings';
+import { typedNumber } from '@delta/shared/rules/numbers';
 import { sectionOf } from '@delta/shared/rules/sections';
 import type { ManagedBusiness } from '@delta/shared/schemas/business';
 import type { Currency } from '@delta/shared/schemas/common';
 import { listingInputSchema, type Listing, type ListingKind } from '@delta/shared/schemas/listing';
 import { useEffect, useEffectEvent } from 'react';
-import { typedNumber } from '../components/form/TextField';
 import type { Format } from '../i18n/format';
 import { editListing, postListing } from '../services/listings.service';
 import { formPhotos, releasePhotos, uploadedUrls, type FormPhoto } from '../services/photos.service';

@@ -1,8 +1,8 @@
+import { typedNumber } from '@delta/shared/rules/numbers';
 import { checkInput } from '@delta/shared/schemas/fieldErrors';
 import { useFormik } from 'formik';
 import { useRef } from 'react';
 import type * as z from 'zod';
-import { typedNumber } from '../components/form/TextField';
 import { useFormat } from './useFormat';
 
 type Stored = string | number | null;

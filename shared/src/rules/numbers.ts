@@ -1,4 +1,4 @@
-import type { Currency } from '../schemas/common';
+import type { Currency, Language } from '../schemas/common';
 
 const DOLLAR_MARK = /u\$[sd]?|us\$|usd|d[oó]lar(?:es)?|dollars?/i;
 const PESO_MARK = /ar\$|ars|pesos?/i;
@@ -32,4 +32,10 @@ export function parseAmount(typed: string): number | null {
 export function parseMeasure(typed: string): number | null {
   const digits = MEASURE.exec(typed.trim())?.[1];
   return digits === undefined ? null : Number(digits.replace(',', '.'));
+}
+
+/** A stored number as a field's text. It has no thousands separator, so it reads back as it was. */
+export function typedNumber(value: number | null | undefined, { language }: { language: Language }): string {
+  const text = value === null || value === undefined ? '' : String(value);
+  return language === 'es' ? text.replace('.', ',') : text;
 }
