@@ -13,7 +13,7 @@ vi.mock('../../../mobile/src/store/bulkStorage', () => ({ bulkStorage: {} }));
 /** Lets everything that is not waiting for the wire run to its end. */
 export const settled = () => new Promise(setImmediate);
 
-export const contentOf = (kind, name) =>
+const contentOf = (kind, name) =>
   kind === 'trips' ? tripInputSchema.parse(tripInput({ name })) : boatInputSchema.parse(boatInput({ name }));
 
 /** The app's real outbox and the server's real rule, joined by a wire on which the test moves each request. */

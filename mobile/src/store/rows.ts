@@ -3,7 +3,7 @@ import type * as z from 'zod';
 import { bulkStorage } from './bulkStorage';
 
 /** Raise it, with a migration, whenever a stored row changes shape. */
-export const STORAGE_FORMAT = 1;
+const STORAGE_FORMAT = 1;
 
 export interface TextStorage {
   getItem(key: string): Promise<string | null>;

@@ -11,7 +11,6 @@ export const serverConfigSchema = z.object({
   sendsMail: z.boolean(),
   demo: z.boolean(),
 });
-export type ServerConfig = z.infer<typeof serverConfigSchema>;
 
 export const systemRoutes = {
   health: {

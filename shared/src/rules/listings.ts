@@ -2,7 +2,7 @@ import { contactFields } from '../schemas/fields';
 import type { Listing, ListingInput, ListingStatus } from '../schemas/listing';
 import { DAY_MS } from './deltaTime';
 
-export const CONFIRM_AFTER_DAYS = 60;
+const CONFIRM_AFTER_DAYS = 60;
 
 /** What the editor offers until a price is typed: boats are quoted in dollars, and gear in pesos. */
 export const USUAL_CURRENCY = { boat: 'USD', part: 'ARS', accessory: 'ARS' } as const;

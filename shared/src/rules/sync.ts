@@ -18,7 +18,7 @@ export type SyncedKind = (typeof SYNCED_KINDS)[number];
 const FUTURE_TOLERANCE_MS = 5 * MINUTE_MS;
 const REMEMBERED_CAPS = 50;
 
-export function isLater(stamp: Stamp, than: Stamp): boolean {
+function isLater(stamp: Stamp, than: Stamp): boolean {
   const lead = Date.parse(stamp.editedAt) - Date.parse(than.editedAt);
   return lead === 0 ? stamp.editId > than.editId : lead > 0;
 }

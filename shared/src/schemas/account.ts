@@ -6,8 +6,7 @@ export const AUDIENCES = ['boater', 'tourist', 'river_user'] as const;
 export const audienceSchema = z.enum(AUDIENCES);
 export type Audience = z.infer<typeof audienceSchema>;
 
-export const roleSchema = z.enum(['boater', 'business', 'moderator']);
-export type Role = z.infer<typeof roleSchema>;
+const roleSchema = z.enum(['boater', 'business', 'moderator']);
 const chosenRoleSchema = roleSchema.exclude(['moderator']);
 
 export const dockSchema = pointSchema.extend({ name: requiredTextField(80) });
@@ -35,7 +34,7 @@ export const userSchema = z.object({
 });
 export type User = z.infer<typeof userSchema>;
 
-export const passwordField = z.string().min(8, 'password_too_short').max(200);
+const passwordField = z.string().min(8, 'password_too_short').max(200);
 const knownPasswordField = z.string().min(1, 'required').max(200);
 const displayNameField = requiredTextField(60);
 const acceptanceField = z.literal(true, 'terms_not_accepted');

@@ -1,7 +1,7 @@
 /** Query-string fields. They arrive as text over HTTP and as plain values from the app's own calls. */
 import * as z from 'zod';
 
-export const DEFAULT_PAGE_SIZE = 20;
+const DEFAULT_PAGE_SIZE = 20;
 export const MAX_PAGE_SIZE = 50;
 
 export const queryNumber = (range: z.ZodNumber = z.number()): z.ZodType<number, number | string> =>

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { businessSchema, categorySchema } from './business';
 import { listingSchema } from './listing';
 
-export const MIN_SEARCH_LENGTH = 2;
+const MIN_SEARCH_LENGTH = 2;
 export const MAX_SEARCH_LENGTH = 100;
 
 export const searchQuerySchema = z.object({ q: z.string().trim().min(MIN_SEARCH_LENGTH).max(MAX_SEARCH_LENGTH) });
