@@ -10,6 +10,8 @@ export default {
   presets: [nativewindPreset],
   // The theme provider swaps the colour variables, so no class depends on the scheme.
   darkMode: 'class',
+  // Otherwise every element carries some fifty variables, which slows each restyle in a browser.
+  experimental: { optimizeUniversalDefaults: true },
   theme: {
     // In pixels, so that large text on the web grows the words and not the gaps.
     spacing: Object.fromEntries(SPACING_STEPS.map((step) => [step, `${step * 4}px`])),

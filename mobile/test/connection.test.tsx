@@ -36,7 +36,8 @@ beforeEach(() => jest.clearAllMocks());
 test.each([
   [
     'the network changes, whatever NetInfo says of it',
-    () => NetInfo.addEventListener.mock.lastCall[0]({ isConnected: false }),
+    () =>
+      ['none', 'cellular'].forEach((type) => NetInfo.addEventListener.mock.lastCall[0]({ type, isConnected: false })),
   ],
   [
     'the app comes to the front',

@@ -1,4 +1,3 @@
-import { offersTrade } from '@delta/shared/rules/directory';
 import type { Point } from '@delta/shared/rules/geo';
 import type { Category } from '@delta/shared/rules/sections';
 import type { Business, BusinessFilter } from '@delta/shared/schemas/business';
@@ -15,15 +14,10 @@ export function useDirectory(
   nearestTo: Point | null,
 ): ListSource<Business> {
   const [lat, lng] = [nearestTo?.lat, nearestTo?.lng];
-  const source = useBusinesses(
+  return useBusinesses(
     useMemo(
-      () => ({ section: 'directory', ...filters, ...(lat !== undefined && { sort: 'distance', lat, lng }) }),
-      [filters, lat, lng],
+      () => ({ section: 'directory', trade, ...filters, ...(lat !== undefined && { sort: 'distance', lat, lng }) }),
+      [trade, filters, lat, lng],
     ),
   );
-  const items = useMemo(
-    () => (trade ? source.items?.filter((business) => offersTrade(business, trade)) : source.items),
-    [source.items, trade],
-  );
-  return { ...source, items };
 }

@@ -12,6 +12,7 @@ import { linking } from './linking';
 import { ScreenGate } from './ScreenGate';
 import { SCREENS, STACK_NAMES, TAB_NAMES, type StackParams, type TabParams } from './screens';
 import { TabBar } from './TabBar';
+import { useDirectoryAhead } from './useDirectoryAhead';
 import { withoutReordering } from './withoutReordering';
 
 export const navigator = createNavigationContainerRef<StackParams>();
@@ -33,6 +34,7 @@ function screenFor(name: keyof typeof SCREENS): {
 }
 
 function Tabs(): ReactElement {
+  const isAhead = useDirectoryAhead();
   return (
     <Tab.Navigator
       backBehavior="history"
@@ -40,7 +42,12 @@ function Tabs(): ReactElement {
       tabBar={(props) => <TabBar {...props} />}
     >
       {TAB_NAMES.map((name) => (
-        <Tab.Screen key={name} name={name} {...screenFor(name)} />
+        <Tab.Screen
+          key={name}
+          name={name}
+          options={{ lazy: !(isAhead && name === 'Directory') }}
+          {...screenFor(name)}
+        />
       ))}
     </Tab.Navigator>
   );

@@ -65,7 +65,7 @@ export function startBackgroundWork(): () => void {
   const stops = [
     followOtherTabs(),
     useConnection.subscribe(({ offline }) => (offline ? (isBehind = true) : sendWhatWaits())),
-    NetInfo.addEventListener(() => void catchUp()),
+    onNetworkChange(() => void catchUp()),
     useSession.subscribe((now, before) => before.loaded && now.token && now.token !== before.token && void catchUp()),
     onWrite(
       (name) => PRIVATE_WRITES.test(name) || void Promise.all([refreshCatalog(), queryClient.invalidateQueries()]),
@@ -76,6 +76,16 @@ export function startBackgroundWork(): () => void {
     foreground.remove();
     for (const stop of stops) stop();
   };
+}
+
+/** NetInfo also reports the state that it starts with, and every change in signal strength. */
+function onNetworkChange(listener: () => void): () => void {
+  let known: string | undefined;
+  return NetInfo.addEventListener(({ type, isConnected }) => {
+    const network = `${type} ${isConnected}`;
+    if (known && network !== known) listener();
+    known = network;
+  });
 }
 
 function sendWhatWaits(): void {

@@ -18,7 +18,7 @@ export function OpeningLine({ hours }: { hours: Hours }): ReactElement | null {
   const now = useNow();
   const status = openStatus(hours, now);
   const when = (instant: number): string => {
-    const needsDay = deltaDay(instant) !== deltaDay(now) && instant - now > SAME_NIGHT_MS;
+    const needsDay = instant - now > SAME_NIGHT_MS && deltaDay(instant) !== deltaDay(now);
     return deltaClock(instant)
       .locale(format.language)
       .format(needsDay ? 'ddd HH:mm' : 'HH:mm')

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Accent, ColorToken } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
@@ -12,7 +12,14 @@ interface Props {
   filled?: boolean;
 }
 
-export function Icon({ icon: Glyph, size = 20, color = 'primary', accent, filled }: Props): ReactElement {
+// An icon is several SVG components, and seldom changes when its row is reused for another item.
+export const Icon = memo(function Icon({
+  icon: Glyph,
+  size = 20,
+  color = 'primary',
+  accent,
+  filled,
+}: Props): ReactElement {
   const theme = useTheme();
   const ink = accent ? theme.accent(accent) : theme.colors[color];
   return (
@@ -20,7 +27,7 @@ export function Icon({ icon: Glyph, size = 20, color = 'primary', accent, filled
       <Glyph size={size} color={ink} fill={filled ? ink : 'none'} />
     </View>
   );
-}
+});
 
 export function IconSquare({ icon, accent }: { icon: LucideIcon; accent: Accent }): ReactElement {
   const backgroundColor = `${useTheme().accent(accent)}22`;

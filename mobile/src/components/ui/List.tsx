@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import { useState, type ReactElement } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { ListSource } from '../../hooks/useApi';
@@ -13,10 +13,15 @@ interface Props<Item> {
   /** Scrolls away with the list. */
   header?: ReactElement;
   columns?: number;
+  /** Names what the list answers. When it changes, the list goes back to its top. */
+  question?: string;
 }
 
 // The bottom padding keeps the last row clear of a floating button.
 const PADDING = { paddingHorizontal: 10, paddingTop: 10, paddingBottom: 88 };
+
+// The phones' default. The web's is twice that, and every row drawn ahead is drawn again when a filter changes.
+const DRAW_DISTANCE = 250;
 
 /** A long list with its loading, empty, error and paging states. Rows are recycled: they must keep no state. */
 export function List<Item extends { id: string }>({
@@ -25,10 +30,13 @@ export function List<Item extends { id: string }>({
   empty,
   header,
   columns = 1,
+  question,
 }: Props<Item>): ReactElement {
   const { t } = useTranslation();
   const { items, error, refresh, loadMore } = source;
   const [pulled, setPulled] = useState(false);
+  const list = useRef<FlashListRef<Item>>(null);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [question]);
   const pull = (): void => {
     setPulled(true);
     void refresh?.().finally(() => setPulled(false));
@@ -37,6 +45,8 @@ export function List<Item extends { id: string }>({
     loadMore && (error ? <Button tone="tinted" label={t('common.retry')} onPress={loadMore} /> : <Skeleton rows={1} />);
   return (
     <FlashList
+      ref={list}
+      drawDistance={DRAW_DISTANCE}
       data={items}
       keyExtractor={(item) => item.id}
       numColumns={columns}

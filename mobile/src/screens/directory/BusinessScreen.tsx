@@ -16,6 +16,7 @@ import { Gallery } from '../../components/photos/Gallery';
 import { NearbyPlaces } from '../../components/places/NearbyPlaces';
 import { FleetSection } from '../../components/rentals/FleetSection';
 import { ReviewsSection } from '../../components/reviews/ReviewsSection';
+import { BelowTheFold } from '../../components/ui/BelowTheFold';
 import { Button } from '../../components/ui/Button';
 import { Screen } from '../../components/ui/Screen';
 import { Pending } from '../../components/ui/States';
@@ -61,22 +62,24 @@ export default function BusinessScreen({ route }: ScreenProps<DirectoryParams['B
         )}
         {published && <BusinessActions business={published} />}
       </BusinessSummary>
-      {category === 'rental' && <FleetSection business={business} editable={canEdit} />}
-      {published && <ReviewsSection business={published} isOwner={isOwner} />}
-      <HoursSection hours={business.hours} />
-      <LocationSection business={business} />
-      {published && <NearbyPlaces business={published} />}
-      {published && !isOwner && (
-        <View className="gap-2">
-          {!published.hasOwner && <ClaimButton businessId={id} />}
-          <ReportButton targetType="business" targetId={id} />
-        </View>
-      )}
-      {source ? (
-        <Text variant="caption" className="text-center">
-          {t('business.source', { source })}
-        </Text>
-      ) : null}
+      <BelowTheFold>
+        {category === 'rental' && <FleetSection business={business} editable={canEdit} />}
+        {published && <ReviewsSection business={published} isOwner={isOwner} />}
+        <HoursSection hours={business.hours} />
+        <LocationSection business={business} />
+        {published && <NearbyPlaces business={published} />}
+        {published && !isOwner && (
+          <View className="gap-2">
+            {!published.hasOwner && <ClaimButton businessId={id} />}
+            <ReportButton targetType="business" targetId={id} />
+          </View>
+        )}
+        {source ? (
+          <Text variant="caption" className="text-center">
+            {t('business.source', { source })}
+          </Text>
+        ) : null}
+      </BelowTheFold>
     </Screen>
   );
 }

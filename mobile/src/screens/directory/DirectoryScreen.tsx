@@ -62,6 +62,7 @@ export default function DirectoryScreen({ route }: ScreenProps<DirectoryParams['
       </ChipRow>
       <List
         source={source}
+        question={trade}
         empty={empty}
         renderItem={(business) => <ProfessionalCard business={business} from={position} />}
         header={

@@ -1,0 +1,48 @@
+import { button, heading, openTab, text } from './support/app';
+import { expect, test } from './support/fixtures';
+
+test.use({ demo: true });
+
+const hiddenDirectory = (page) => page.getByText('Oficios náuticos del Delta');
+
+test('the Directory is drawn ahead, out of sight and out of the keyboard’s reach', async ({ page }) => {
+  await page.goto('/');
+  await expect(hiddenDirectory(page)).toBeAttached();
+  await expect(hiddenDirectory(page)).toBeHidden();
+  await expect(page).toHaveTitle('Delta Náutico');
+
+  const focused = () =>
+    page.evaluate(() => ({
+      isTab: document.activeElement.role === 'tab',
+      isHidden: document.activeElement.closest('[aria-hidden=true]') !== null,
+    }));
+  for (let now = await focused(); !now.isTab; now = await focused()) {
+    expect(now.isHidden).toBe(false);
+    await page.keyboard.press('Tab');
+  }
+
+  await openTab(page, 'Directorio');
+  await expect(heading(page, 'Directorio')).toBeVisible();
+  await expect(button(page, /^Llamar a /).first()).toBeInViewport();
+});
+
+test('a scrolled Directory keeps its place behind another tab, and starts from the top for another trade', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 390, height: 420 });
+  await page.goto('/directory');
+  const filter = text(page, 'Abierto ahora');
+  await button(page, /^Llamar a /)
+    .first()
+    .hover();
+  await page.mouse.wheel(0, 600);
+  await expect(filter).not.toBeInViewport();
+
+  await openTab(page, 'Perfil');
+  await openTab(page, 'Directorio');
+  await expect(heading(page, 'Directorio')).toBeVisible();
+  await expect(filter).not.toBeInViewport();
+
+  await page.getByRole('radio', { name: /^Electric/ }).click();
+  await expect(filter).toBeInViewport({ ratio: 1 });
+});
