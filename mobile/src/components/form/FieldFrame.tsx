@@ -13,8 +13,9 @@ export interface FrameProps {
   className?: string;
 }
 
+// No line height on phones: iOS would set a one-line field's text low, and wrap it out of sight.
 export const INPUT_CLASSES =
-  'min-h-12 rounded-control border border-outline bg-card px-3 py-2 font-regular text-base text-ink';
+  'min-h-12 rounded-control border border-outline bg-card px-3 py-2 font-regular text-[1rem] text-ink web:leading-6';
 
 /** A field's label above it, and its error or hint below. */
 export function FieldFrame({ label, hint, error, className, children }: PropsWithChildren<FrameProps>): ReactElement {

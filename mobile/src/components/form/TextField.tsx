@@ -1,7 +1,7 @@
 import { parseAmount, parseMeasure } from '@delta/shared/rules/numbers';
 import { dialNumber, displayPhone, whatsAppNumber } from '@delta/shared/rules/phones';
 import type { Currency } from '@delta/shared/schemas/common';
-import type { ReactElement } from 'react';
+import { useLayoutEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, type TextInputProps } from 'react-native';
 import { useFormat } from '../../hooks/useFormat';
@@ -52,6 +52,7 @@ export function TextBox({ label, hint, error, className, kind = 'text', currency
   const format = useFormat();
   const { colors } = useTheme();
   const { input: keypad, reading }: Kind = KINDS[kind];
+  const echoed = useEcho(input);
   const understood = input.value && reading?.(input.value, format, currency);
   return (
     <FieldFrame
@@ -66,9 +67,27 @@ export function TextBox({ label, hint, error, className, kind = 'text', currency
         className={classes(INPUT_CLASSES, 'w-full', input.multiline && 'min-h-28', error && 'border-2 border-danger')}
         {...keypad}
         {...input}
+        {...echoed}
       />
     </FieldFrame>
   );
+}
+
+/**
+ * Shows a keystroke in the render that it causes. In a sheet the new value comes one render later, through Paper's
+ * portal, and a phone would meanwhile be told to put the old text back, which moves the caret and breaks autocorrect.
+ */
+function useEcho({ value, onChangeText }: TextInputProps): Pick<TextInputProps, 'value' | 'onChangeText'> {
+  const [echo, setEcho] = useState<string>();
+  // eslint-disable-next-line react-hooks/set-state-in-effect -- The portal passes the value on in the same phase.
+  useLayoutEffect(() => setEcho(undefined), [echo]);
+  return {
+    value: echo ?? value,
+    onChangeText(text) {
+      setEcho(text);
+      onChangeText?.(text);
+    },
+  };
 }
 
 export function TextField({ name, onChangeText, ...props }: Props & { name: string }): ReactElement {

@@ -5,6 +5,8 @@ import {
   memo,
   Suspense,
   useCallback,
+  useContext,
+  useEffect,
   useLayoutEffect,
   useMemo,
   useRef,
@@ -13,7 +15,7 @@ import {
 } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View, type ViewProps } from 'react-native';
 import { usePosition } from '../../hooks/usePosition';
 import { dotted } from '../../i18n/format';
 import { useWaterways } from '../../store/chart.store';
@@ -22,6 +24,7 @@ import { CATEGORY_LOOKS } from '../../theme/categoryLooks';
 import { classes } from '../../theme/classes';
 import { CHART_COLORS } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
+import { HoldScrolling } from '../ui/ScrollArea';
 import { Text } from '../ui/Text';
 import type { MapEvent, MapSetup } from './leaflet/bridge';
 import type { MapProps } from './mapTypes';
@@ -49,6 +52,7 @@ export function DeltaMap(props: MapProps): ReactElement {
   const waterways = useWaterways();
   const position = usePosition();
   const { mapTileUrl, mapAttribution } = serverConfig.useValue();
+  const touches = useScrollHold();
   const [startView] = useState(props.startView);
   const setup: MapSetup = {
     still,
@@ -71,6 +75,7 @@ export function DeltaMap(props: MapProps): ReactElement {
       aria-label={t('map.label')}
       className={classes('overflow-hidden', className)}
       style={{ backgroundColor: CHART_COLORS[scheme].land }}
+      {...(Platform.OS === 'ios' && !still && touches)}
     >
       <ErrorBoundary
         fallback={
@@ -101,6 +106,13 @@ export function DeltaMap(props: MapProps): ReactElement {
       </View>
     </View>
   );
+}
+
+/** iOS has no nested scrolling: a form would take every vertical drag, so it is stopped while a finger is on the map. */
+function useScrollHold(): ViewProps {
+  const hold = useContext(HoldScrolling);
+  useEffect(() => () => hold(false), [hold]);
+  return { onTouchStart: () => hold(true), onTouchEnd: () => hold(false), onTouchCancel: () => hold(false) };
 }
 
 /** One unchanging callback that reaches the latest handlers. */

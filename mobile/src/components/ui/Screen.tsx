@@ -1,11 +1,12 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useContext, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useConnection } from '../../store/connection.store';
 import { Header } from './Header';
 import { OfflineBanner } from './OfflineBanner';
+import { ScrollArea } from './ScrollArea';
 
 /** In a browser, a page of plain text can be scrolled by keyboard only if it takes the focus. */
 const KEYBOARD_SCROLLING = Platform.OS === 'web' ? 0 : undefined;
@@ -36,21 +37,16 @@ export function Screen({
   const offline = useConnection((connection) => connection.offline);
   useFocusEffect(useCallback(() => navigation.setOptions({ title }), [navigation, title]));
   return (
-    // Android draws edge to edge, so it no longer resizes for the keyboard by itself.
-    <KeyboardAvoidingView behavior="padding" className="flex-1 bg-page">
+    // Android draws edge to edge, so it does not resize for the keyboard. The offset lets it cover the bottom inset.
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={isTab ? 0 : -bottom} className="flex-1 bg-page">
       <Header title={title} subtitle={subtitle} hasBack={!isTab}>
         {headerContent}
       </Header>
       {offline && <OfflineBanner />}
       {scrolls ? (
-        <ScrollView
-          tabIndex={KEYBOARD_SCROLLING}
-          keyboardShouldPersistTaps="handled"
-          className="flex-1"
-          contentContainerClassName="gap-4 p-4 pb-8"
-        >
+        <ScrollArea tabIndex={KEYBOARD_SCROLLING} className="flex-1" contentContainerClassName="gap-4 p-4 pb-8">
           {children}
-        </ScrollView>
+        </ScrollArea>
       ) : (
         <View className="flex-1">{children}</View>
       )}
