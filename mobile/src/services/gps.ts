@@ -8,8 +8,13 @@ export function readGps(onPosition: OnPosition): void {
     (position) => position && onPosition(position),
     () => {},
   );
-  // Android's dialog about location settings would reappear each time that the app comes to the front.
-  Location.getCurrentPositionAsync({ mayShowUserSettingsDialog: false }).then(onPosition, () => {});
+  const options = {
+    // Below this Android asks only Wi-Fi and cell towers, and the islands have few of either.
+    accuracy: Location.Accuracy.High,
+    // Android's dialog about location settings would reappear each time that the app comes to the front.
+    mayShowUserSettingsDialog: false,
+  };
+  Location.getCurrentPositionAsync(options).then(onPosition, () => {});
 }
 
 /** Returns a function that stops it. It shows no dialog, which would cover the call buttons. */
