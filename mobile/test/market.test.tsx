@@ -122,6 +122,15 @@ describe('photos on the phone', () => {
     expect(photoFiles()).toEqual([]);
   });
 
+  test("the picker's full-size copies are deleted, also of photos that were not taken in", async () => {
+    await openApp({ user: aUser() });
+    ImagePicker.launchImageLibraryAsync.mockResolvedValue(picked('3024x4032', '800x600'));
+
+    await act(() => pickPhotos({ max: 1 }));
+
+    expect([...disk.files.values()].filter((content) => /^\d+x\d+$/.test(content))).toEqual(['1200x1600']);
+  });
+
   test('the draft and the picked photo come back after Android kills the app in the picker', async () => {
     await openApp({ user: aUser(), answers: { uploadPhoto } });
     await goTo('ListingEditor');

@@ -2,6 +2,7 @@ import { t } from 'i18next';
 import * as z from 'zod';
 import { showToast } from '../store/dialogs.store';
 import { photoFiles } from '../store/photoFiles';
+import { privateFiles } from '../store/privateFiles';
 import { accountKey, rows } from '../store/rows';
 import { useSession } from '../store/session.store';
 import { setUpload, useUploads } from '../store/uploads.store';
@@ -100,7 +101,16 @@ export async function erasePhotosOf(userId: string): Promise<void> {
   await Promise.all((await photosOf(userId)).map((photo) => photoFiles.remove(keyOf(photo))));
 }
 
+/** The picker's own copies go afterwards: they are whole, tell where they were taken, and may show a licence. */
 async function holdPhotos(ownerId: string, uris: string[], options: PickOptions): Promise<HeldPhoto[]> {
+  try {
+    return await keepCompressed(ownerId, uris, options);
+  } finally {
+    await Promise.allSettled(uris.map(async (uri) => privateFiles.releasePicked(uri)));
+  }
+}
+
+async function keepCompressed(ownerId: string, uris: string[], options: PickOptions): Promise<HeldPhoto[]> {
   const { max, isPrivate = false, onPhoto } = options;
   if (uris.length > max) showToast(t('photos.tooMany', { count: max }));
   await releaseAbandoned(ownerId).catch(() => {});

@@ -5,12 +5,25 @@ import X from 'lucide-react-native/icons/x';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, Modal, StyleSheet, View } from 'react-native';
+import { Animated, Modal, View, type ImageStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../ui/Button';
-import { photoAddress } from '../ui/Photo';
+import { photoSource } from '../ui/Photo';
 import { Text } from '../ui/Text';
 import { PhotoZoom } from './PhotoZoom';
+
+/**
+ * A photo is decoded at the size of its view, so this one is twice the frame and drawn at half, which leaves detail to
+ * zoom into. Decoding it whole would crash Android on a 50-megapixel document.
+ */
+const DOUBLE_DETAIL: ImageStyle = {
+  position: 'absolute',
+  top: '-50%',
+  left: '-50%',
+  width: '200%',
+  height: '200%',
+  transform: [{ scale: 0.5 }],
+};
 
 interface Props {
   urls: readonly string[];
@@ -51,11 +64,10 @@ export function PhotoViewer({ urls, first, label, onClose }: Props): ReactElemen
           <Animated.View style={{ flex: 1, pointerEvents: 'none', transform: zoom.transform }}>
             <Image
               key={index}
-              source={photoAddress(urls[index] ?? '', 'full')}
+              {...photoSource(urls[index] ?? '', 'full')}
               contentFit="contain"
-              allowDownscaling={false}
               accessibilityLabel={`${label}. ${position}`}
-              style={StyleSheet.absoluteFill}
+              style={DOUBLE_DETAIL}
             />
           </Animated.View>
         </View>
