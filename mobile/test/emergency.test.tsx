@@ -8,6 +8,7 @@ import * as Speech from 'expo-speech';
 import { Platform, Share } from 'react-native';
 import { aBusiness, aUser, boatInput } from '../../shared/test/factories';
 import { writtenAngles } from '../src/i18n/positionWording';
+import { callPhone } from '../src/services/contact.service';
 import { refreshEmergencyContacts } from '../src/services/emergency.service';
 import { useSyncedState } from '../src/services/sync.service';
 import { emergencyContacts } from '../src/store/emergency.store';
@@ -76,6 +77,17 @@ test('where nothing can dial, the number is shown with a copy button', async () 
   await press('Copiar');
 
   await waitFor(() => expect(Clipboard.setStringAsync).toHaveBeenCalledWith('911'));
+});
+
+test("calling off iOS's question before a call is not taken for having no dialler", async () => {
+  await openSheet({ reachable: false });
+  Linking.openURL.mockRejectedValueOnce(new Error('Unable to open URL'));
+  if (Platform.OS === 'ios') Linking.canOpenURL.mockResolvedValueOnce(true);
+
+  await act(async () => void callPhone('106'));
+
+  const offers = screen.queryAllByRole('button', { name: 'Copiar' });
+  expect(offers).toHaveLength(Platform.OS === 'ios' ? 0 : 1);
 });
 
 test("the moderators' list replaces the shipped one, and an empty or broken reply does not replace that", async () => {

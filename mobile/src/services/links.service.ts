@@ -11,12 +11,17 @@ export async function openLink(url: string): Promise<boolean> {
   if (Platform.OS !== 'web')
     return Linking.openURL(url).then(
       () => true,
-      () => false,
+      () => wasCalledOff(url),
     );
   const isPage = url.startsWith('http');
   window.open(url, isPage ? '_blank' : '_self', 'noopener');
   // A browser never says whether an app answered. One without a touch screen seldom has a dialler.
   return isPage || navigator.maxTouchPoints > 0;
+}
+
+/** iOS asks before it dials, and can report "Cancel" just as it reports having no dialler. */
+async function wasCalledOff(url: string): Promise<boolean> {
+  return Platform.OS === 'ios' && url.startsWith('tel:') && Linking.canOpenURL(url).catch(() => false);
 }
 
 export async function copyText(text: string): Promise<void> {

@@ -16,7 +16,8 @@ export async function sayInSpanish(text: string): Promise<void> {
   const fail = (): void => void (ownTurn === turn && showToast(t('emergency.noVoice')));
   await stopSpeaking();
   if (Platform.OS === 'web' && !window.speechSynthesis) return fail();
-  Speech.speak(text, { language: SPANISH, rate: SLOWLY, onError: fail });
+  // iOS mutes the app's own audio session in silent mode.
+  Speech.speak(text, { language: SPANISH, rate: SLOWLY, useApplicationAudioSession: false, onError: fail });
 }
 
 export async function stopSpeaking(): Promise<void> {
