@@ -16,7 +16,6 @@ import { privateFiles } from '../src/store/privateFiles';
 import { goTo, openApp } from './support/openApp';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
-jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn(async () => ({})) }));
 
 const BOAT = { ...boatInput(), id: '7b0c6a0e-3c1f-4f0e-9d55-0a4f6f1b2c3d' };
 async function press(name, role = 'button') {

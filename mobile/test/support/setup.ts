@@ -1,5 +1,10 @@
 import 'react-native-gesture-handler/jestSetup';
 
+// Node has these and Hermes does not, so code that needs one fails here as it would on a phone.
+for (const name of ['PluralRules', 'RelativeTimeFormat', 'ListFormat', 'DisplayNames', 'Segmenter', 'Locale'])
+  Reflect.deleteProperty(Intl, name);
+delete Array.prototype.toSorted;
+
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
@@ -14,8 +19,13 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 }));
 jest.mock('expo-crypto', () => ({ getRandomValues: (bytes) => require('node:crypto').randomFillSync(bytes) }));
 jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
+jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn(async () => ({})) }));
 jest.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'es' }] }));
-jest.mock('expo-linking', () => ({ openURL: jest.fn(async () => true), openSettings: jest.fn(async () => {}) }));
+jest.mock('expo-linking', () => ({
+  openURL: jest.fn(async () => true),
+  canOpenURL: jest.fn(async () => false),
+  openSettings: jest.fn(async () => {}),
+}));
 jest.mock('expo-location', () => ({
   Accuracy: { Balanced: 3, High: 4, Highest: 5 },
   getForegroundPermissionsAsync: jest.fn(async () => ({ status: 'undetermined' })),
