@@ -1,7 +1,6 @@
 import { spawn } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { createServer } from 'node:net';
 import { expect, onTestFinished, test } from 'vitest';
 import { listingInput } from '../../shared/test/factories';
 import { findMongod } from '../src/database/mongodBinary';
@@ -9,13 +8,11 @@ import { apiClient, signUpAt } from '../test/support/client';
 import { startProcess } from '../test/support/command';
 import { withMongo } from '../test/support/environment';
 import { scratchFolder } from '../test/support/folders';
+import { freePort } from './freePort';
 import { startWorkload } from './workload';
 
 async function startMember() {
-  const probe = createServer().listen(0, '127.0.0.1');
-  await once(probe, 'listening');
-  const { port } = probe.address();
-  await once(probe.close(), 'close');
+  const port = await freePort();
   const args = [
     '--dbpath',
     scratchFolder(),
