@@ -1,7 +1,8 @@
 import { spawn } from 'node:child_process';
-import { once } from 'node:events';
+import { existsSync } from 'node:fs';
+import path from 'node:path';
 import { fileURLToPath } from 'node:url';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { apiClient } from '../test/support/client';
 import { scratchFolder } from '../test/support/folders';
 import { freePort } from './freePort';
@@ -17,11 +18,14 @@ test('`npm run phone` serves the API, and a phone bundle that points at it', asy
     stdio: ['ignore', 'pipe', 'inherit'],
     detached: true,
   });
-  // Ctrl-C reaches the whole process group.
-  onTestFinished(() => (process.kill(-phone.pid, 'SIGINT'), once(phone, 'close')));
+  onTestFinished(async () => {
+    // Ctrl-C reaches the whole process group. The API outlasts the script while it closes its database.
+    process.kill(-phone.pid, 'SIGINT');
+    await vi.waitUntil(() => !existsSync(path.join(settings.DATA_DIR, 'running.lock')), { timeout: 60_000 });
+  });
   let output = '';
   phone.stdout.on('data', (chunk) => (output += chunk));
-  const askMetro = (path) => fetch(`http://127.0.0.1:${metroPort}${path}`);
+  const askMetro = (route) => fetch(`http://127.0.0.1:${metroPort}${route}`);
   await expect.poll(async () => (await askMetro('/status')).status, { timeout: 300_000, interval: 1000 }).toBe(200);
 
   const [, apiUrl, apiPort] = /use the API at (http:\S+:(\d+))/.exec(output);
