@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { businessInput, listingInput, tripInput } from '../../shared/test/factories';
 import { finishDeletions } from '../src/services/deletion.service';
-import { PASSWORD, signUpAt } from './support/client';
+import { apiClient, PASSWORD, signUpAt } from './support/client';
 import { startProcess } from './support/command';
 import { dropDatabase, newEnvironment, withMongo } from './support/environment';
 import { collectionsMentioning, dumpDatabase, useEverything } from './support/everything';
@@ -24,9 +24,12 @@ async function busyAccount() {
   return { ...people, mark, ...(await useEverything({ ...people, mark })) };
 }
 
-/** Makes MongoDB refuse every change to a business, as a failure part-way would. */
+/** Makes MongoDB refuse to change or remove a business, as a failure part-way would. */
 const refuseBusinessWrites = (environment, refuses) =>
-  withMongo(environment, (db) => db.command({ collMod: 'businesses', validator: refuses ? { never: 1 } : {} }));
+  withMongo(environment, async (db) => {
+    for (const collMod of ['businesses', 'removals'])
+      await db.command({ collMod, validator: refuses ? { never: 1 } : {} });
+  });
 
 test('only the typed word deletes an account', async () => {
   const account = await server.newUser();
@@ -177,6 +180,32 @@ test('a deletion that fails part-way closes the account at once and is finished 
   await expect.poll(() => collectionsMentioning(environment, [id, email]), { timeout: 60_000 }).toEqual([]);
   const { businesses } = await dumpDatabase(environment);
   expect(businesses.find((business) => business._id === place.id).ratingCount).toBe(0);
+});
+
+test('a business that the database refuses to erase leaves public view on every process', async ({
+  onTestFinished,
+}) => {
+  async function anotherProcess() {
+    const running = await startProcess(server.environment);
+    onTestFinished(() => running.stop());
+    return apiClient(running.url);
+  }
+  const owner = await server.newUser();
+  const { id } = await server.approvedBusiness(owner);
+  const statusOn = async (guest) => (await guest.send('GET', `/businesses/${id}`)).status;
+  const earlier = await anotherProcess();
+  const { version } = await earlier.get('/catalog');
+  expect(await statusOn(earlier)).toBe(200);
+  await refuseBusinessWrites(server.environment, true);
+  onTestFinished(() => refuseBusinessWrites(server.environment, false));
+
+  await owner.delete('/me', CONFIRMED);
+
+  expect(await tracesOf(owner)).toContain('businesses');
+  expect(await statusOn(server.guest)).toBe(404);
+  expect((await server.guest.get(`/catalog?since=${version}`)).removed).toEqual([id]);
+  await expect.poll(() => statusOn(earlier), { timeout: 20_000 }).toBe(404);
+  expect(await statusOn(await anotherProcess())).toBe(404);
 });
 
 test("the export has everything the user put in, and no secret or other person's address", async () => {

@@ -16,6 +16,11 @@ export const UserModel = defineModel<UserRecord>(
   [{ 'blocked.id': 1 }],
 );
 
+/** The accounts whose deletion was asked for and is not finished. */
+export function closedAccountIds(): Promise<string[]> {
+  return UserModel.distinct('_id', { deletionRequestedAt: { $gt: '' } }).exec();
+}
+
 export function toUser(record: UserRecord): User {
   return {
     id: record._id,

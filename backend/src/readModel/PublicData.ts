@@ -12,7 +12,7 @@ const SELLER_FIELDS: (keyof SellingBusiness)[] = ['name', 'category', 'phone', '
  * change stream, in either order, so each carries a revision and an older one is ignored.
  * Its records are frozen, which lets replies reuse their JSON.
  */
-export class PublicData {
+class PublicData {
   readonly businesses = new BusinessIndex();
   readonly listings = new ListingIndex();
 
@@ -25,10 +25,30 @@ export class PublicData {
   /** Active listings that are public only while their business is, by business. */
   private readonly stock = new Map<string, Map<string, Listing>>();
   private readonly stockedBy = new Map<string, string>();
+  private readonly closedAccountIds = new Set<string | null>();
+  /** Businesses that left public view with their owner's account, and so without a new revision. */
+  private readonly withdrawnIds = new Set<string>();
 
   applyBusiness(record: BusinessRecord): void {
-    if (record.revision >= (this.businessRevisions.get(record._id) ?? -1)) this.owners.set(record._id, record.ownerId);
-    this.setBusiness(record._id, record.revision, toPublicBusiness(record));
+    const { _id: id, revision, ownerId } = record;
+    if (revision >= (this.businessRevisions.get(id) ?? -1)) {
+      this.owners.set(id, ownerId);
+      if (this.closedAccountIds.has(ownerId)) this.withdrawnIds.add(id);
+      else this.withdrawnIds.delete(id);
+    }
+    this.setBusiness(id, revision, this.withdrawnIds.has(id) ? undefined : toPublicBusiness(record));
+  }
+
+  /** What a closed account owns leaves public view at once, even while the database refuses to erase it. */
+  closeAccount(userId: string): void {
+    if (this.closedAccountIds.has(userId)) return;
+    this.closedAccountIds.add(userId);
+    for (const { id, sellerId } of this.listings.all()) if (sellerId === userId) this.removeListing(id);
+    for (const [id, ownerId] of this.owners) {
+      if (ownerId !== userId) continue;
+      this.withdrawnIds.add(id);
+      this.businesses.delete(id);
+    }
   }
 
   ownerOf(businessId: string): string | null {
@@ -37,6 +57,7 @@ export class PublicData {
 
   removeBusiness(id: string, revision: number): void {
     this.owners.delete(id);
+    this.withdrawnIds.delete(id);
     this.setBusiness(id, revision, undefined);
   }
 
@@ -44,7 +65,7 @@ export class PublicData {
     if (record.revision <= (this.listingRevisions.get(record._id) ?? -1)) return;
     this.listingRevisions.set(record._id, record.revision);
     this.unstock(record._id);
-    if (record.status === 'active') this.offerListing(record);
+    if (record.status === 'active' && !this.closedAccountIds.has(record.sellerId)) this.offerListing(record);
     else this.listings.delete(record._id);
   }
 
@@ -73,7 +94,7 @@ export class PublicData {
 
     const update: CatalogUpdate = { version: current, full: false, businesses: [], removed: [] };
     for (const [id, revision] of this.businessRevisions) {
-      if (revision <= since) continue;
+      if (revision <= since && !this.withdrawnIds.has(id)) continue;
       const business = this.businesses.get(id);
       if (business) update.businesses.push(business);
       else update.removed.push(id);

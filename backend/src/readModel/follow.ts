@@ -6,7 +6,7 @@ import { BusinessModel, RemovalModel, type BusinessRecord, type RemovalRecord } 
 import { ListingModel, type ListingRecord } from '../models/listing.model';
 import { MetaModel } from '../models/meta.model';
 import { SessionModel } from '../models/session.model';
-import { UserModel } from '../models/user.model';
+import { closedAccountIds, UserModel, type UserRecord } from '../models/user.model';
 import { publicData } from './PublicData';
 import { sessionCache } from './sessionCache';
 
@@ -42,7 +42,10 @@ const followers: Record<string, (change: Change<never>) => void> = {
     else publicData.removeListing(documentKey._id);
   },
   [SessionModel.collection.name]: forgetSession,
-  [UserModel.collection.name]: forgetSession,
+  [UserModel.collection.name]: (change: Change<UserRecord>) => {
+    forgetSession(change);
+    if (change.fullDocument?.deletionRequestedAt) publicData.closeAccount(change.documentKey._id);
+  },
 };
 
 /** Loads the read model and keeps it in step with every process's writes. Returns a function that stops it. */
@@ -95,6 +98,7 @@ async function load(): Promise<mongo.ChangeStream> {
 
 async function scan(): Promise<void> {
   const meta = await MetaModel.findById('database').lean().orFail();
+  for (const id of await closedAccountIds()) publicData.closeAccount(id);
   const vanishedListings = new Set(publicData.knownListingIds());
   for await (const business of BusinessModel.collection.find<BusinessRecord>({}, SCAN))
     publicData.applyBusiness(business);

@@ -4,7 +4,8 @@ import type { DeletionStatus } from '@delta/shared/schemas/account';
 import { LRUCache } from 'lru-cache';
 import { logger } from '../config/logger';
 import { DeletedAccountModel } from '../models/deletedAccount.model';
-import { UserModel } from '../models/user.model';
+import { closedAccountIds, UserModel } from '../models/user.model';
+import { publicData } from '../readModel/PublicData';
 import { sessionCache } from '../readModel/sessionCache';
 import { eraseEverythingOf } from './erasure.service';
 
@@ -23,12 +24,13 @@ export async function deleteAccount(userId: string): Promise<void> {
     { deletionRequestedAt: new Date().toISOString() },
   );
   sessionCache.forget(userId);
+  publicData.closeAccount(userId);
   justDeleted.set(userId, true);
   await tryToFinish(userId);
 }
 
 export async function finishDeletions(): Promise<void> {
-  const requested = await UserModel.distinct('_id', { deletionRequestedAt: { $gt: '' } });
+  const requested = await closedAccountIds();
   for (const userId of new Set([...requested, ...justDeleted.keys()])) await tryToFinish(userId);
 }
 
