@@ -104,7 +104,7 @@ export function deleteListing(user: User, id: string): Promise<void> {
 }
 
 /** Listings as their seller sees them, each with its business in whatever state that is. */
-export async function managedListings(records: readonly ListingRecord[]): Promise<ManagedListing[]> {
+async function managedListings(records: readonly ListingRecord[]): Promise<ManagedListing[]> {
   const ids = records.flatMap((record) => record.businessId ?? []);
   const businesses = ids.length ? await BusinessModel.find({ _id: { $in: ids } }).lean() : [];
   return records.map((record) =>

@@ -23,7 +23,7 @@ export function compareKeys(a: SortKey, b: SortKey): number {
 }
 
 /** A cursor names a place in the order rather than an offset, so other people's writes don't shift pages. */
-export function encodeCursor(key: SortKey): string {
+function encodeCursor(key: SortKey): string {
   return btoa(encodeURIComponent(JSON.stringify(key)))
     .replace(/\+/g, '-')
     .replace(/\//g, '_')
