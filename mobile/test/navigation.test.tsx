@@ -1,5 +1,5 @@
-import { act, screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, Linking, Platform } from 'react-native';
 import { aBusiness, aListing } from '../../shared/test/factories';
 import { navigator } from '../src/navigation/AppNavigator';
 import { goTo, openApp } from './support/openApp';
@@ -33,4 +33,17 @@ test('a link opens its screen over the tabs, whether it starts the app or finds 
 
   await screen.findAllByText('Lancha open');
   expect(stack().map(({ name }) => name)).toEqual(['Tabs', 'Business', 'Listing']);
+});
+
+test("the system's way back closes a sheet first, and stays on its screen", async () => {
+  await openApp();
+  await goTo('Places');
+  fireEvent.press(await screen.findByRole('button', { name: 'Filtros' }));
+  const sheet = await screen.findByTestId('modal');
+
+  if (Platform.OS === 'android') await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
+  else fireEvent(sheet, 'accessibilityEscape');
+
+  expect(screen.queryByTestId('modal')).toBeNull();
+  expect(stack().at(-1).name).toBe('Places');
 });

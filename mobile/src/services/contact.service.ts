@@ -35,7 +35,7 @@ export function writeEmail(address: string, subject: string, firstLine: string):
 }
 
 /** Where no app takes the link, shows the number or address with a copy button. */
-export async function openOrOfferCopy(url: string | null, shown: string): Promise<void> {
+async function openOrOfferCopy(url: string | null, shown: string): Promise<void> {
   if (url && (await openLink(url))) return;
   if (await askToConfirm({ title: shown, message: t('contact.unavailable'), confirmLabel: t('common.copy') }))
     await copyText(shown);
