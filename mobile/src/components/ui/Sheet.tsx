@@ -56,7 +56,7 @@ export function Sheet({ title, onClose, footer, children }: PropsWithChildren<Pr
       >
         <View style={{ maxHeight }} role="dialog" aria-label={title} className="rounded-header bg-page">
           <View className="flex-row items-center gap-2 p-4 pb-2">
-            <Text variant="heading" role="heading" aria-level={2} className="flex-1">
+            <Text variant="heading" role="heading" aria-level={2} capped className="flex-1">
               {title}
             </Text>
             {/* The panel covers the header's own button, and help must stay two taps away. */}
