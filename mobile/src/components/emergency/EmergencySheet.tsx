@@ -2,13 +2,14 @@ import X from 'lucide-react-native/icons/x';
 import { useEffect, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWhereabouts } from '../../hooks/useWhereabouts';
 import { refreshEmergencyContacts } from '../../services/emergency.service';
 import { stopSpeaking } from '../../services/speech.service';
 import { emergencyContacts } from '../../store/emergency.store';
 import { IconButton } from '../ui/Button';
+import { ScrollArea } from '../ui/ScrollArea';
 import { Text } from '../ui/Text';
 import { BrokenDown } from './BrokenDown';
 import { EmergencyCall } from './EmergencyCall';
@@ -27,7 +28,7 @@ export function EmergencySheet({ onClose }: { onClose(): void }): ReactElement {
   }, []);
   const otherNumbers = others.map((contact) => <EmergencyCall key={contact.id} contact={contact} />);
   return (
-    <KeyboardAvoidingView behavior="padding" className="flex-1 bg-page">
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} className="flex-1 bg-page">
       <View
         className="flex-row items-center gap-3 rounded-b-header bg-emergency-deep px-4 pb-4"
         style={{ paddingTop: top + 16 }}
@@ -42,7 +43,7 @@ export function EmergencySheet({ onClose }: { onClose(): void }): ReactElement {
         </View>
         <IconButton tone="glass" icon={X} label={t('common.close')} onPress={onClose} />
       </View>
-      <ScrollView keyboardShouldPersistTaps="handled" className="flex-1" contentContainerClassName="gap-3 p-4 pb-8">
+      <ScrollArea className="flex-1" contentContainerClassName="gap-3 p-4 pb-8">
         {first && <EmergencyCall isFirst contact={first} />}
         <ErrorBoundary fallback={<>{otherNumbers}</>}>
           <AroundPosition>{otherNumbers}</AroundPosition>
@@ -50,7 +51,7 @@ export function EmergencySheet({ onClose }: { onClose(): void }): ReactElement {
         <Part>
           <BrokenDown />
         </Part>
-      </ScrollView>
+      </ScrollArea>
       <View style={{ height: bottom }} />
     </KeyboardAvoidingView>
   );

@@ -1,11 +1,11 @@
 import { moveStage } from '@delta/shared/rules/tripStages';
 import { useState, type PropsWithChildren, type ReactElement } from 'react';
-import { ScrollView } from 'react-native';
 import { useStore } from 'zustand';
 import { useFormat } from '../../hooks/useFormat';
 import { dotted } from '../../i18n/format';
 import type { TripEditor } from '../../services/tripEditor';
 import { Screen } from '../ui/Screen';
+import { ScrollArea } from '../ui/ScrollArea';
 import { DragOrder } from './DragOrder';
 import { StageList } from './StageList';
 import { TripActions } from './TripActions';
@@ -47,14 +47,14 @@ function Frame({ editor, order, children }: PropsWithChildren<{ editor: TripEdit
   return (
     <Screen title={name} subtitle={subtitle} scrolls={false} footer={<TotalBar editor={editor} />}>
       {/* On iOS a scroll view takes over any vertical drag unless it is switched off. */}
-      <ScrollView
+      <ScrollArea
         scrollEnabled={!isDragging}
-        keyboardShouldPersistTaps="handled"
+
         className="flex-1"
         contentContainerClassName="gap-3 p-4 pb-8"
       >
         {children}
-      </ScrollView>
+      </ScrollArea>
     </Screen>
   );
 }
