@@ -15,6 +15,10 @@ const DELTA_VIEW: MapView = { ...DELTA_CENTRE, zoom: 12 };
 const ZOOMS = { minZoom: 8, maxZoom: 18 };
 const FRAMING_ZOOM = 14;
 const MARGIN = 30;
+const CREDIT_HEIGHT = 28;
+const BUTTON_SIZE = 44;
+/** From a corner of the map to the centre of the button in it. */
+const BUTTON_OFFSET = 34;
 
 /** One Leaflet map and its layers. It fills `frame`. */
 export class MapCanvas {
@@ -27,6 +31,7 @@ export class MapCanvas {
   private readonly position = L.layerGroup();
   private readonly resizes = new ResizeObserver(() => this.resize());
   private inset: MapInset = { top: 0, bottom: 0 };
+  private ownPosition: OwnPosition | null = null;
   private framed?: Bounds;
   /** A framing that was asked for before the map had a size. */
   private postponed?: () => void;
@@ -104,9 +109,11 @@ export class MapCanvas {
   }
 
   setPosition(position: OwnPosition | null): void {
+    this.ownPosition = position;
     this.position.clearLayers();
     if (position)
       for (const layer of positionLayers(position, this.setup.texts.position)) this.position.addLayer(layer);
+    this.redraw();
   }
 
   reveal(bounds: Bounds | undefined): void {
@@ -118,7 +125,10 @@ export class MapCanvas {
     if (this.postponed) return;
     this.map.fitBounds(toLeaflet(bounds), {
       paddingTopLeft: [MARGIN, MARGIN + this.inset.top],
-      paddingBottomRight: [MARGIN, MARGIN + Math.max(this.inset.bottom, MARGIN / 2)],
+      paddingBottomRight: [
+        this.setup.still ? MARGIN : MARGIN + BUTTON_OFFSET + BUTTON_SIZE / 2,
+        MARGIN + Math.max(this.inset.bottom, MARGIN / 2),
+      ],
       maxZoom,
       animate: false,
     });
@@ -143,12 +153,23 @@ export class MapCanvas {
   }
 
   private redraw(): void {
-    if (!this.isRemoved) this.names.draw(this.uncovered(), this.pins.draw());
+    if (this.isRemoved) return;
+    const view = this.uncovered(Math.max(this.inset.bottom, CREDIT_HEIGHT));
+    const ownDot = this.ownPosition ? [this.map.project(this.ownPosition)] : [];
+    this.names.draw(view, [...this.pins.draw(), ...ownDot], this.buttonsIn(view));
+  }
+
+  /** Zoom is at the top right. A screen that covers the top of the map has its own button at the left. */
+  private buttonsIn(view: L.Bounds): L.Point[] {
+    if (this.setup.still) return [];
+    const zoomIn = view.getTopRight().add([-BUTTON_OFFSET, BUTTON_OFFSET]);
+    const own = this.inset.top ? [view.getTopLeft().add([BUTTON_OFFSET, BUTTON_OFFSET])] : [];
+    return [zoomIn, zoomIn.add([0, BUTTON_SIZE]), ...own];
   }
 
   /** The view less its inset, in the zoom's pixels. */
-  private uncovered(): L.Bounds {
+  private uncovered(bottom = this.inset.bottom): L.Bounds {
     const view = this.map.getPixelBounds();
-    return L.bounds(view.getTopLeft().add([0, this.inset.top]), view.getBottomRight().subtract([0, this.inset.bottom]));
+    return L.bounds(view.getTopLeft().add([0, this.inset.top]), view.getBottomRight().subtract([0, bottom]));
   }
 }

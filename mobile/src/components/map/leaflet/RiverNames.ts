@@ -13,6 +13,7 @@ const LETTER_WIDTH = 6;
 const HALF_HEIGHT = 8;
 const STEP = 12;
 const PIN_CLEARANCE = 26;
+const BUTTON_CLEARANCE = 38;
 const NAME_CLEARANCE = 22;
 const REPEAT_DISTANCE = 360;
 const MOST_BEND = 10;
@@ -26,7 +27,7 @@ interface Spot {
   bend: number;
 }
 
-/** Writes each river's name along its straightest stretches in view, clear of pins and of other names. */
+/** Writes each river's name along its straightest stretches in view, clear of pins, of buttons and of other names. */
 export class RiverNames {
   private readonly markers: MarkerSet;
   private waterways: readonly Waterway[] = [];
@@ -40,8 +41,8 @@ export class RiverNames {
     this.waterways = [...waterways].sort((a, b) => riverWidth(b.name, 13) - riverWidth(a.name, 13));
   }
 
-  /** `view` and `pins` are in the zoom's pixels. */
-  draw(view: L.Bounds, pins: readonly L.Point[]): void {
+  /** `view`, `pins` and the centres of `buttons` are in the zoom's pixels. */
+  draw(view: L.Bounds, pins: readonly L.Point[], buttons: readonly L.Point[]): void {
     const zoom = this.map.getZoom();
     const area = fromLeaflet(this.map.getBounds());
     const placed: (Spot & { name: string })[] = [];
@@ -57,7 +58,9 @@ export class RiverNames {
             other.name === name
               ? other.centre.distanceTo(spot.centre) > REPEAT_DISTANCE
               : [other.from, other.centre, other.to].every((point) => gap(point, spot) > NAME_CLEARANCE),
-          ) && pins.every((pin) => gap(pin, spot) > PIN_CLEARANCE);
+          ) &&
+          pins.every((pin) => gap(pin, spot) > PIN_CLEARANCE) &&
+          buttons.every((button) => gap(button, spot) > BUTTON_CLEARANCE);
         if (isFree) placed.push({ ...spot, name });
       }
     }
