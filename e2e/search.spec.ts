@@ -29,7 +29,7 @@ test('results come in the audience’s order, open, are remembered, and fall bac
   await server.approvedBusiness(owner, { name: 'Kayaks Paraná', category: 'rental' });
   await owner.post('/listings', listingInput({ title: 'Lancha Paraná 520' }));
   await page.goto('/search?q=parana');
-  await expect(groups(page)).toHaveText(['Negocios', 'Publicaciones', 'Lugares', 'Empresas de alquiler']);
+  await expect(groups(page)).toHaveText(['Negocios', 'Avisos', 'Lugares', 'Empresas de alquiler']);
 
   await button(page, /Lancha Paraná 520/).click();
   await expect(button(page, 'Llamar')).toBeVisible();
@@ -42,11 +42,11 @@ test('results come in the audience’s order, open, are remembered, and fall bac
 
   await button(page, /^Buscar/).click();
   await searchBox(page).fill('PARANA');
-  await expect(groups(page)).toHaveText(['Lugares', 'Empresas de alquiler', 'Negocios', 'Publicaciones']);
+  await expect(groups(page)).toHaveText(['Lugares', 'Empresas de alquiler', 'Negocios', 'Avisos']);
 
   await page.context().setOffline(true);
   await searchBox(page).fill('paranna');
-  await expect(text(page, /Las publicaciones necesitan conexión/)).toBeVisible();
+  await expect(text(page, /Los avisos necesitan conexión/)).toBeVisible();
   await expect(groups(page)).toHaveText(['Lugares', 'Empresas de alquiler', 'Negocios']);
   await page.context().setOffline(false);
   await expect(button(page, /Lancha Paraná 520/)).toBeVisible();

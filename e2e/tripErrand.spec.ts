@@ -62,7 +62,7 @@ test('plan, cost and share a four-stop day with one place closed on arrival', as
   await expect
     .poll(() => page.evaluate(() => navigator.clipboard.readText()))
     .toMatch(
-      /La Garza · Lancha · REY 000000\nPersonas a bordo: 4.*3\. Cantina de Ensayo.*Regreso estimado: 16:57.*106/s,
+      /La Garza\s· Lancha\s· REY 000000\nPersonas a bordo: 4.*3\. Cantina de Ensayo.*Regreso estimado: 16:57.*106/s,
     );
   const [download] = await Promise.all([page.waitForEvent('download'), button(page, 'Exportar GPX').click()]);
   const names = await page.evaluate(

@@ -57,7 +57,7 @@ function formatFor(language: Language): Format {
     date(instant) {
       const day = deltaDay(instant);
       if (day === deltaDay(Date.now())) return t('common.today');
-      return day === deltaDay(Date.now() - DAY_MS) ? t('common.yesterday') : calendarDay(day, 'D MMM');
+      return day === deltaDay(Date.now() - DAY_MS) ? t('common.yesterday') : calendarDay(day, 'D\u00a0MMM');
     },
     age(ms) {
       if (ms >= 2 * DAY_MS) return t('common.daysAgo', { count: Math.floor(ms / DAY_MS) });
@@ -74,7 +74,7 @@ function formatFor(language: Language): Format {
 
 export const FORMATS = { es: formatFor('es'), en: formatFor('en') };
 
-/** Joins the parts of a card's line, leaving out the empty ones. */
+/** Joins the parts of a card's line, leaving out the empty ones. No line starts with a dot. */
 export function dotted(...parts: (string | number | false | null | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
+  return parts.filter(Boolean).join('\u00a0· ');
 }

@@ -13,6 +13,7 @@ import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Chip } from '../ui/Chip';
 import { Text } from '../ui/Text';
+import { useIsCramped } from '../ui/textRoom';
 
 const NEW_SCHEDULE: Schedule = { days: [], spans: [['09:00', '18:00']] };
 const SECOND_SHIFT: OpeningSpan = ['20:00', '23:00'];
@@ -61,6 +62,7 @@ export function HoursField({ name }: { name: string }): ReactElement {
 
 function Spans({ spans, onChange }: { spans: OpeningSpan[]; onChange(spans: OpeningSpan[]): void }): ReactElement {
   const { t } = useTranslation();
+  const half = useIsCramped() ? 'w-full' : 'min-w-28 flex-1';
   function closingHint(opens: string, closes: string): string | undefined {
     if (!closes || closes > opens) return undefined;
     if (closes === opens) return t('business.allDay');
@@ -75,7 +77,7 @@ function Spans({ spans, onChange }: { spans: OpeningSpan[]; onChange(spans: Open
           <DateBox
             mode="time"
             label={t('hours.opens')}
-            className="min-w-28 flex-1"
+            className={half}
             value={opens}
             onChange={(time) => replace(index, [time, closes])}
           />
@@ -83,7 +85,7 @@ function Spans({ spans, onChange }: { spans: OpeningSpan[]; onChange(spans: Open
             mode="time"
             label={t('hours.closes')}
             hint={closingHint(opens, closes)}
-            className="min-w-28 flex-1"
+            className={half}
             value={closes}
             onChange={(time) => replace(index, [opens, time])}
           />

@@ -1,35 +1,23 @@
-import type { LucideIcon } from 'lucide-react-native';
 import Phone from 'lucide-react-native/icons/phone';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 import { callPhone } from '../../services/contact.service';
-import type { Accent } from '../../theme/tokens';
 import { Card } from '../ui/Card';
-import { Icon, IconSquare } from '../ui/Icon';
-import { Text } from '../ui/Text';
+import { Icon } from '../ui/Icon';
+import { RowContent, type RowContentProps } from '../ui/RowContent';
 import { Touchable } from '../ui/Touchable';
 
-interface Props {
-  icon: LucideIcon;
-  accent: Accent;
-  title: string;
-  subtitle: string | null;
+interface Props extends RowContentProps {
   phone: string;
   spokenLabel: string;
 }
 
 /** A card that dials wherever it is tapped, for wet hands. */
-export function CallCard(props: PropsWithChildren<Props>): ReactElement {
-  const { icon, accent, title, subtitle, phone, spokenLabel, children } = props;
+export function CallCard({ phone, spokenLabel, ...content }: PropsWithChildren<Props>): ReactElement {
   return (
-    <Card accent={accent} className="p-0">
+    <Card accent={content.accent} className="p-0">
       <Touchable aria-label={spokenLabel} onPress={() => callPhone(phone)} className="flex-row items-center gap-3 p-3">
-        <IconSquare icon={icon} accent={accent} />
-        <View className="flex-1 gap-0.5">
-          <Text variant="strong">{title}</Text>
-          {subtitle ? <Text variant="detail">{subtitle}</Text> : null}
-          {children}
-        </View>
+        <RowContent {...content} />
         <View className="h-11 w-11 items-center justify-center rounded-full bg-tint">
           <Icon icon={Phone} />
         </View>

@@ -33,7 +33,7 @@ export function EmergencyCall({ contact, isFirst }: { contact: EmergencyContact;
         <Text capped variant="title" className="text-on-header">
           {name}
         </Text>
-        <Text variant="detail" className="text-on-header">
+        <Text capped variant="detail" className="text-on-header">
           {dotted(t('emergency.vhf'), note)}
         </Text>
       </View>

@@ -23,10 +23,12 @@ import { insistOnLocation } from '../../services/location.service';
 import { sayInSpanish } from '../../services/speech.service';
 import { useInstallation } from '../../store/installation.store';
 import { useLocationPermission } from '../../store/location.store';
+import { classes } from '../../theme/classes';
 import { Notice } from '../ui/Badge';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
+import { useIsCramped } from '../ui/textRoom';
 
 export function PositionCard({ whereabouts }: { whereabouts: Whereabouts | null }): ReactElement {
   return <Card className="gap-2">{whereabouts ? <Position whereabouts={whereabouts} /> : <NoPosition />}</Card>;
@@ -35,6 +37,7 @@ export function PositionCard({ whereabouts }: { whereabouts: Whereabouts | null 
 function Position({ whereabouts }: { whereabouts: Whereabouts }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const isCramped = useIsCramped();
   const { accuracyM, ageMs, isOld, isRough } = whereabouts;
   const written = (): string => writtenPosition(whereabouts, format.language);
   const actions = [
@@ -54,7 +57,12 @@ function Position({ whereabouts }: { whereabouts: Whereabouts }): ReactElement {
       </Text>
       <View>
         {writtenAngles(whereabouts, format.language).map((angle) => (
-          <Text key={angle} variant="display" capped style={{ fontSize: 34, lineHeight: 42 }}>
+          <Text
+            key={angle}
+            variant="display"
+            capped
+            className="text-[34px] leading-[42px] web:text-[min(2.125rem,42px)] web:leading-[1.24]"
+          >
             {angle}
           </Text>
         ))}
@@ -73,7 +81,13 @@ function Position({ whereabouts }: { whereabouts: Whereabouts }): ReactElement {
       {isRough && <Notice tone="warning" icon={TriangleAlert} message={t('position.rough')} />}
       <View className="flex-row flex-wrap gap-2">
         {actions.map((action) => (
-          <Button key={action.label} compact tone="tinted" className="min-h-12 grow basis-2/5" {...action} />
+          <Button
+            key={action.label}
+            compact
+            tone="tinted"
+            className={classes('min-h-12 grow', isCramped ? 'min-w-[40%]' : 'basis-2/5')}
+            {...action}
+          />
         ))}
       </View>
     </>

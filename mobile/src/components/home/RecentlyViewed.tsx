@@ -77,7 +77,7 @@ interface TileProps {
 
 function Tile({ icon, accent, title, detail, onPress }: TileProps): ReactElement {
   return (
-    <Touchable onPress={() => onPress()} className="w-40 gap-1 rounded-panel bg-card p-3">
+    <Touchable onPress={() => onPress()} className="grow gap-1 rounded-panel bg-card p-3">
       <IconSquare icon={icon} accent={accent} />
       <Text variant="label" numberOfLines={3} className="mt-1">
         {title}

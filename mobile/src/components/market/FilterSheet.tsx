@@ -1,4 +1,5 @@
 import { filterFormSchema, mayBeBoat, tidySearch } from '@delta/shared/rules/marketSearch';
+import { typedNumber } from '@delta/shared/rules/numbers';
 import { SELLER_TYPES } from '@delta/shared/rules/sections';
 import { BOAT_TYPES, CURRENCIES } from '@delta/shared/schemas/common';
 import { CONDITIONS, LISTING_KINDS, type MarketSearch } from '@delta/shared/schemas/listing';
@@ -11,7 +12,7 @@ import { useListingCount } from '../../hooks/useListings';
 import { useSettled } from '../../hooks/useSettled';
 import { ChoiceField } from '../form/ChoiceField';
 import { Form, SubmitButton } from '../form/Form';
-import { TextField, typedNumber } from '../form/TextField';
+import { TextField } from '../form/TextField';
 import type { Option } from '../ui/PillSwitcher';
 import { Sheet } from '../ui/Sheet';
 import { PriceField } from './PriceField';

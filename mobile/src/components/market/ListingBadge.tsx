@@ -11,7 +11,7 @@ const STATUS_TONES: Record<ListingStatus, Tone> = {
   hidden: 'danger',
 };
 
-export function StatusBadge({ status }: { status: ListingStatus }): ReactElement {
+function StatusBadge({ status }: { status: ListingStatus }): ReactElement {
   const { t } = useTranslation();
   return <Badge tone={STATUS_TONES[status]} label={t(`listingStatus.${status}`)} />;
 }

@@ -28,9 +28,7 @@ export function ListingCard({ listing }: { listing: Listing }): ReactElement {
     >
       <Photo url={listing.photoUrls[0]} {...listingLook(listing)} className="aspect-[4/3] w-full" />
       <View className="gap-0.5 p-3">
-        <Text capped variant={priceText.length > SHORT_PRICE_LENGTH ? 'label' : 'heading'}>
-          {priceText}
-        </Text>
+        <Text variant={priceText.length > SHORT_PRICE_LENGTH ? 'label' : 'heading'}>{priceText}</Text>
         <Text numberOfLines={2} className="text-sm">
           {title}
         </Text>

@@ -13,9 +13,8 @@ import { TextField } from '../form/TextField';
 import { PhotosField } from '../photos/PhotosField';
 import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
+import { useIsCramped } from '../ui/textRoom';
 import { PriceField } from './PriceField';
-
-const HALF = 'min-w-32 flex-1';
 
 /** What a listing needs comes first; what only helps it, last. */
 export function ListingFields({ businesses }: { businesses: readonly ManagedBusiness[] }): ReactElement {
@@ -35,7 +34,7 @@ export function ListingFields({ businesses }: { businesses: readonly ManagedBusi
       <PhotosField name="photoUrls" label={t('listingField.photos')} max={MAX_LISTING_PHOTOS} />
       <TextField name="title" label={t('listingField.title')} placeholder={t(`listingEditor.titleExample.${kind}`)} />
       <View className="flex-row flex-wrap gap-3">
-        <PriceField name="price" label={t('listingField.price')} className={HALF} />
+        <PriceField name="price" label={t('listingField.price')} className="min-w-32 flex-1" />
         <ChoiceField
           name="currency"
           label={t('listingField.currency')}
@@ -82,6 +81,7 @@ function ContactFields({ businesses }: { businesses: readonly ManagedBusiness[] 
 function BoatFields(): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const half = useIsCramped() ? 'w-full' : 'min-w-32 flex-1';
   const given = useFormikContext<ListingValues>().initialValues.boatType;
   const types = [...new Set([...BOAT_TYPES, given, ''])];
   return (
@@ -92,12 +92,12 @@ function BoatFields(): ReactElement {
         options={types.map((value) => ({ value, label: value ? format.boatType(value) : t('listingEditor.noType') }))}
       />
       <View className="flex-row flex-wrap gap-3">
-        <TextField name="lengthM" kind="measure" label={t('listingField.lengthM')} className={HALF} />
-        <TextField name="year" kind="digits" label={t('listingField.year')} className={HALF} />
+        <TextField name="lengthM" kind="measure" label={t('listingField.lengthM')} className={half} />
+        <TextField name="year" kind="digits" label={t('listingField.year')} className={half} />
       </View>
       <View className="flex-row flex-wrap gap-3">
-        <TextField name="engine" label={t('listingField.engine')} className={HALF} />
-        <TextField name="engineHours" kind="amount" label={t('listingField.engineHours')} className={HALF} />
+        <TextField name="engine" label={t('listingField.engine')} className={half} />
+        <TextField name="engineHours" kind="amount" label={t('listingField.engineHours')} className={half} />
       </View>
     </Section>
   );

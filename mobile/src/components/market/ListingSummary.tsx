@@ -1,6 +1,6 @@
 import { deltaDay } from '@delta/shared/rules/deltaTime';
 import type { Listing } from '@delta/shared/schemas/listing';
-import type { PropsWithChildren, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '../../hooks/useFormat';
@@ -8,6 +8,7 @@ import { dotted } from '../../i18n/format';
 import { Card } from '../ui/Card';
 import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
+import { useIsCramped } from '../ui/textRoom';
 import { ListingBadge } from './ListingBadge';
 
 /** "Was US$ 16.000 · reduced yesterday", or null for a listing without a cut. */
@@ -20,8 +21,8 @@ export function useCutLine({ priceCut, currency }: Listing): string | null {
   );
 }
 
-/** Price, title and dates. Children are buttons that go beside the price. */
-export function ListingSummary({ listing, children }: PropsWithChildren<{ listing: Listing }>): ReactElement {
+/** Price, title and dates. */
+export function ListingSummary({ listing }: { listing: Listing }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const cutLine = useCutLine(listing);
@@ -29,12 +30,9 @@ export function ListingSummary({ listing, children }: PropsWithChildren<{ listin
   const isConfirmed = status === 'active' && deltaDay(confirmedAt) !== deltaDay(createdAt);
   return (
     <Card className="gap-1">
-      <View className="flex-row flex-wrap items-center justify-end gap-2">
-        <Text variant="display" className="shrink grow">
-          {format.money(price, currency)}
-        </Text>
-        <View className="flex-row gap-2">{children}</View>
-      </View>
+      <Text variant="display" capped>
+        {format.money(price, currency)}
+      </Text>
       <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
         <ListingBadge listing={listing} />
         {cutLine && (
@@ -61,6 +59,7 @@ export function ListingSummary({ listing, children }: PropsWithChildren<{ listin
 export function ListingSpecs({ listing }: { listing: Listing }): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
+  const isCramped = useIsCramped();
   const { boatType, lengthM, year, engine, engineHours } = listing;
   const specs = [
     { label: t('listingField.boatType'), value: boatType && format.boatType(boatType) },
@@ -74,7 +73,7 @@ export function ListingSpecs({ listing }: { listing: Listing }): ReactElement | 
     <Section title={t('listing.details')} accent="teal">
       <Card className="flex-row flex-wrap">
         {specs.map(({ label, value }) => (
-          <View key={label} accessible className="min-w-28 grow basis-2/5">
+          <View key={label} accessible className={isCramped ? 'w-full' : 'min-w-28 grow basis-2/5'}>
             <Text variant="caption">{label}</Text>
             <Text variant="strong">{value}</Text>
           </View>

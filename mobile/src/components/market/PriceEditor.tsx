@@ -1,3 +1,4 @@
+import { typedNumber } from '@delta/shared/rules/numbers';
 import { listingInputSchema, type Listing } from '@delta/shared/schemas/listing';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +8,6 @@ import { useFormat } from '../../hooks/useFormat';
 import { editListing } from '../../services/listings.service';
 import { showToast } from '../../store/dialogs.store';
 import { Form, SubmitButton } from '../form/Form';
-import { typedNumber } from '../form/TextField';
 import { Button } from '../ui/Button';
 import { PriceField } from './PriceField';
 

@@ -51,29 +51,35 @@ export function ResultsBar({ search, onChange, onSort }: Props): ReactElement {
           })}
         </View>
       )}
-      <View className="flex-row flex-wrap items-center justify-end gap-2">
-        <Text variant="detail" aria-live="polite" className="grow">
+      <View className="flex-row flex-wrap items-center justify-between gap-1">
+        <Text variant="detail" aria-live="polite">
           {count === undefined ? '' : t('market.results', { count, number: format.number(count) })}
         </Text>
-        {isNarrowed ? (
-          <SaveSearchButton search={search} isShown={count !== undefined && !offline} />
-        ) : (
+        <View className="max-w-full flex-row flex-wrap gap-2">
+          {isNarrowed ? (
+            <SaveSearchButton search={search} isShown={count !== undefined && !offline} />
+          ) : (
+            <Button
+              compact
+              tone="tinted"
+              icon={Store}
+              capped
+              className="px-2.5"
+              label={t('storefront.short')}
+              onPress={() => navigation.navigate('Storefronts')}
+            />
+          )}
           <Button
             compact
             tone="tinted"
-            icon={Store}
-            label={t('storefront.short')}
-            onPress={() => navigation.navigate('Storefronts')}
+            icon={ArrowDownUp}
+            label={order}
+            spokenLabel={t('marketFilters.sortedBy', { order })}
+            capped
+            className="px-2.5"
+            onPress={onSort}
           />
-        )}
-        <Button
-          compact
-          tone="tinted"
-          icon={ArrowDownUp}
-          label={order}
-          spokenLabel={t('marketFilters.sortedBy', { order })}
-          onPress={onSort}
-        />
+        </View>
       </View>
     </>
   );

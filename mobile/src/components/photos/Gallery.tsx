@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import type { Accent } from '../../theme/tokens';
 import { Photo } from '../ui/Photo';
+import { HAS_MOUSE } from '../ui/pointer';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { PhotoViewer } from './PhotoViewer';
@@ -19,19 +20,19 @@ interface Props {
 /** Photos to swipe through. A tap opens them full screen, where they zoom. */
 export function Gallery({ urls, icon, accent, label }: Props): ReactElement {
   const { t } = useTranslation();
-  const [width, setWidth] = useState(0);
+  const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
   const [shown, setShown] = useState(0);
   const [opened, setOpened] = useState<number>();
   if (!urls.length) return <Photo url={null} icon={icon} accent={accent} className="h-32 rounded-panel" />;
   return (
     <View
-      className="aspect-[4/3] w-full overflow-hidden rounded-panel bg-card"
-      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      className="aspect-[4/3] w-full overflow-hidden rounded-panel bg-card sm:aspect-[16/9]"
+      onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
     >
       <ScrollView
         horizontal
         pagingEnabled
-        showsHorizontalScrollIndicator={false}
+        showsHorizontalScrollIndicator={HAS_MOUSE}
         scrollEventThrottle={100}
         onScroll={({ nativeEvent }) => setShown(Math.round(nativeEvent.contentOffset.x / Math.max(1, width)))}
       >
@@ -40,7 +41,7 @@ export function Gallery({ urls, icon, accent, label }: Props): ReactElement {
             key={`${index}${url}`}
             aria-label={t('photos.open', { label, number: index + 1, total: urls.length })}
             onPress={() => setOpened(index)}
-            style={{ width, height: (width * 3) / 4 }}
+            style={{ width, height }}
           >
             {/* Only the photo in view and its neighbours are downloaded. */}
             <Photo

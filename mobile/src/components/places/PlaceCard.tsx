@@ -43,7 +43,7 @@ export function PlaceCard({ place, unknowns, brief }: Props): ReactElement {
           <View className="flex-row flex-wrap items-center gap-2">
             <AddToTripButton business={place} />
             {passage && (
-              <View className="min-w-24 flex-1 items-end">
+              <View className="min-w-20 flex-1 items-end">
                 <Fact small icon={Timer} text={t('places.passage', passage)} />
               </View>
             )}

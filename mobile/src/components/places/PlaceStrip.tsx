@@ -1,8 +1,13 @@
 import { unknownsOf } from '@delta/shared/rules/discovery';
 import type { Business } from '@delta/shared/schemas/business';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, useWindowDimensions, View } from 'react-native';
+import { HAS_MOUSE } from '../ui/pointer';
+import { Text } from '../ui/Text';
+import { useIsCramped } from '../ui/textRoom';
+import { Touchable } from '../ui/Touchable';
 import { PlaceCard } from './PlaceCard';
 import type { PlaceSearch } from './usePlaceSearch';
 
@@ -21,6 +26,7 @@ export function PlaceStrip({ places, search: { filters, around }, onFront }: Pro
   const { t } = useTranslation();
   // With more to swipe to, the next card peeks in.
   const width = Math.min(WIDEST_CARD, useWindowDimensions().width - EDGE * (places.length > 1 ? 3 : 2));
+  const isCramped = useIsCramped();
   const [front, setFront] = useState(0);
   const frontId = places[front]?.id;
   useEffect(() => {
@@ -36,17 +42,35 @@ export function PlaceStrip({ places, search: { filters, around }, onFront }: Pro
       keyExtractor={(place) => place.id}
       renderItem={({ item }) => (
         <View className="self-end rounded-panel bg-card shadow shadow-black/25" style={{ width }}>
-          <PlaceCard brief place={item} unknowns={unknownsOf(item, filters, around.now)} />
+          {isCramped ? (
+            <PlaceName place={item} />
+          ) : (
+            <PlaceCard brief place={item} unknowns={unknownsOf(item, filters, around.now)} />
+          )}
         </View>
       )}
       initialNumToRender={2}
       windowSize={3}
       snapToInterval={width + GAP}
       decelerationRate="fast"
-      showsHorizontalScrollIndicator={false}
+      showsHorizontalScrollIndicator={HAS_MOUSE}
       scrollEventThrottle={100}
       onScroll={({ nativeEvent }) => setFront(Math.round(nativeEvent.contentOffset.x / (width + GAP)))}
       contentContainerStyle={{ gap: GAP, paddingHorizontal: EDGE, paddingVertical: 4, alignItems: 'flex-end' }}
     />
+  );
+}
+
+/** With large text a whole card would hide the map. */
+function PlaceName({ place: { id, name, category } }: { place: Business }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Touchable onPress={() => navigation.navigate('Business', { id })} className="p-3">
+      <Text variant="label" numberOfLines={2}>
+        {name}
+      </Text>
+      <Text variant="caption">{t(`category.${category}`)}</Text>
+    </Touchable>
   );
 }

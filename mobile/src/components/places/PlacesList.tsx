@@ -1,15 +1,16 @@
 import { unknownsOf } from '@delta/shared/rules/discovery';
 import { useNavigation } from '@react-navigation/native';
-import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSession } from '../../store/session.store';
+import { SortButton } from '../directory/SortButton';
 import { Notice } from '../ui/Badge';
 import { Button } from '../ui/Button';
 import { List } from '../ui/List';
+import { PinnedChips } from '../ui/PinnedChips';
 import type { EmptyStateProps } from '../ui/States';
 import { Text } from '../ui/Text';
 import { Collections } from './Collections';
@@ -22,10 +23,10 @@ export function PlacesList({ search, chips }: { search: PlaceSearch; chips: Reac
   const empty = useEmptyState(search);
   return (
     <>
-      <View className="gap-2 pb-1 pt-3">
+      <PinnedChips>
         {chips}
         <QuickFilters search={search} />
-      </View>
+      </PinnedChips>
       <List
         // Other filters make another list, which starts at its top.
         key={JSON.stringify(filters)}
@@ -42,7 +43,6 @@ function ListHeader({ search }: { search: PlaceSearch }): ReactElement {
   const { t } = useTranslation();
   const { found, filters, filterCount, around, change } = search;
   const count = found?.places.length ?? 0;
-  const order = t(filters.byDistance ? 'places.sort.distance' : 'places.sort.rating');
   return (
     <>
       {filterCount === 0 && <Collections search={search} />}
@@ -52,13 +52,10 @@ function ListHeader({ search }: { search: PlaceSearch }): ReactElement {
             {t('places.count', { count })}
           </Text>
           {around.position && !filters.collection && (
-            <Button
-              compact
-              tone="tinted"
-              icon={ArrowUpDown}
-              label={order}
-              spokenLabel={t('places.sort.switchTo', { current: order })}
-              onPress={() => change({ byDistance: !filters.byDistance })}
+            <SortButton
+              hasPosition
+              byDistance={Boolean(filters.byDistance)}
+              onChange={(byDistance) => change({ byDistance })}
             />
           )}
         </View>

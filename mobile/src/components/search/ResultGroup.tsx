@@ -3,11 +3,10 @@ import type { SearchGroup } from '@delta/shared/rules/tailoring';
 import type { SearchResults } from '@delta/shared/schemas/search';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { usePosition } from '../../hooks/usePosition';
 import type { Accent } from '../../theme/tokens';
 import { BusinessCard } from '../business/BusinessCard';
-import { ListingCard } from '../market/ListingCard';
+import { ListingTiles } from '../market/ListingTiles';
 import { RentalCard } from '../rentals/RentalCard';
 import { Button } from '../ui/Button';
 import { Section } from '../ui/Section';
@@ -31,13 +30,7 @@ export function ResultGroup({ group, results }: { group: SearchGroup; results: S
   return (
     <Section title={t(`search.group.${group}`)} accent={ACCENTS[group]}>
       {group === 'listings' ? (
-        <View className="-m-1.5 flex-row flex-wrap">
-          {results.listings.slice(0, limit).map((listing) => (
-            <View key={listing.id} className="w-1/2 p-1.5">
-              <ListingCard listing={listing} />
-            </View>
-          ))}
-        </View>
+        <ListingTiles listings={results.listings.slice(0, limit)} />
       ) : (
         results[group]
           .slice(0, limit)

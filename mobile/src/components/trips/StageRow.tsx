@@ -56,7 +56,7 @@ export const StageRow = memo(function StageRow(props: Props): ReactElement {
             className="flex-1 flex-row items-center gap-3 py-3 pl-3"
           >
             <View className="min-h-8 min-w-8 items-center justify-center rounded-full bg-primary px-1">
-              <Text variant="label" className="text-on-primary">
+              <Text variant="label" capped className="text-on-primary">
                 {stage.order + 1}
               </Text>
             </View>

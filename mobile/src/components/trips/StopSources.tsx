@@ -8,7 +8,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useBusinesses } from '../../hooks/useBusinesses';
 import { useTailoring } from '../../hooks/useTailoring';
 import { useCatalog } from '../../store/catalog.store';
@@ -21,6 +21,8 @@ import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Chip, ChipRow } from '../ui/Chip';
 import { List } from '../ui/List';
+import { PinnedChips } from '../ui/PinnedChips';
+import { ScrollArea } from '../ui/ScrollArea';
 import { Text } from '../ui/Text';
 
 const FREE_PIN = 'free-pin';
@@ -48,17 +50,19 @@ export function StopsFromList(props: Props & { typed: string; from?: Stop; onFre
   const placesFirst = [...categoryOrder].sort((a, b) => isPlace(b) - isPlace(a));
   return (
     <>
-      <ChipRow className="pt-4">
-        <Chip label={t('common.all')} selected={!category} onPress={() => setCategory(undefined)} />
-        {placesFirst.map((name) => (
-          <Chip
-            key={name}
-            label={t(`categories.${name}`)}
-            selected={name === category}
-            onPress={() => setCategory(name)}
-          />
-        ))}
-      </ChipRow>
+      <PinnedChips>
+        <ChipRow>
+          <Chip label={t('common.all')} selected={!category} onPress={() => setCategory(undefined)} />
+          {placesFirst.map((name) => (
+            <Chip
+              key={name}
+              label={t(`categories.${name}`)}
+              selected={name === category}
+              onPress={() => setCategory(name)}
+            />
+          ))}
+        </ChipRow>
+      </PinnedChips>
       <List
         source={{ ...source, items }}
         renderItem={(place) => <BusinessCard business={place} from={from} onPress={() => onPick(stopAt(place))} />}
@@ -120,7 +124,7 @@ export function StopFromPin({ onPick }: Props): ReactElement {
     point ? onPick(stopAt({ lat: point.lat, lng: point.lng, name: name.trim() || nameOf(point) })) : setTried(true);
   return (
     <>
-      <ScrollView keyboardShouldPersistTaps="handled" className="flex-1" contentContainerClassName="gap-4 p-4">
+      <ScrollArea className="flex-1" contentContainerClassName="gap-4 p-4">
         <PinPicker
           label={t('tripPicker.position')}
           value={point}
@@ -134,7 +138,7 @@ export function StopFromPin({ onPick }: Props): ReactElement {
           value={name}
           onChangeText={setName}
         />
-      </ScrollView>
+      </ScrollArea>
       <Button icon={Plus} label={t('tripPicker.add')} className="mx-4 mb-4 mt-2" onPress={add} />
     </>
   );

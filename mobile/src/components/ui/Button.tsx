@@ -27,8 +27,15 @@ interface Props {
   className?: string;
 }
 
-export function Button(props: Props & { compact?: boolean; spokenLabel?: string }): ReactElement {
-  const { label, onPress, icon, tone = 'primary', compact, busy, disabled, spokenLabel, className } = props;
+interface LabelledProps extends Props {
+  compact?: boolean;
+  /** For one that stays over the content, which a large label would hide. */
+  capped?: boolean;
+  spokenLabel?: string;
+}
+
+export function Button(props: LabelledProps): ReactElement {
+  const { label, onPress, icon, tone = 'primary', compact, capped, busy, disabled, spokenLabel, className } = props;
   const { box, ink } = TONES[tone];
   const color = useTheme().colors[ink];
   return (
@@ -38,14 +45,14 @@ export function Button(props: Props & { compact?: boolean; spokenLabel?: string 
       aria-busy={busy}
       aria-label={spokenLabel}
       className={classes(
-        'flex-row items-center justify-center gap-2 rounded-control py-2',
+        'max-w-full flex-row items-center justify-center gap-2 rounded-control py-2',
         compact ? 'px-3' : 'min-h-12 px-4',
         box,
         className,
       )}
     >
       {busy ? <ActivityIndicator color={color} aria-hidden /> : icon && <Icon icon={icon} color={ink} size={18} />}
-      <Text variant={compact ? 'label' : 'strong'} className="shrink text-center" style={{ color }}>
+      <Text variant={compact ? 'label' : 'strong'} capped={capped} className="shrink text-center" style={{ color }}>
         {label}
       </Text>
     </Touchable>
@@ -76,6 +83,10 @@ export function IconButton(props: Props & { icon: LucideIcon; filled?: boolean }
 /** A list's create action. `List` leaves room for it under its last row. */
 export function FloatingButton(props: Pick<Props, 'label' | 'onPress' | 'icon'>): ReactElement {
   return (
-    <Button {...props} className="absolute bottom-4 right-4 min-h-14 rounded-panel px-5 shadow-lg shadow-black/30" />
+    <Button
+      {...props}
+      capped
+      className="absolute bottom-4 right-4 min-h-14 rounded-panel px-5 shadow-lg shadow-black/30"
+    />
   );
 }

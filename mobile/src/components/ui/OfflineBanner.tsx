@@ -16,7 +16,7 @@ export function OfflineBanner(): ReactElement {
   return (
     <View role="status" className="-mt-6 flex-row items-center justify-center gap-2 bg-warning-tint px-4 pb-2 pt-8">
       <Icon icon={CloudOff} color="warning" size={16} />
-      <Text variant="label" className="shrink text-warning">
+      <Text variant="label" capped className="shrink text-warning">
         {at === null ? t('common.offline') : t('common.offlineSince', { age: format.age(now - at) })}
       </Text>
     </View>

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { classes } from '../../theme/classes';
 import { useTheme } from '../../theme/useTheme';
 import { Text } from './Text';
+import { useIsCramped } from './textRoom';
 import { Touchable } from './Touchable';
 
 export interface Option<Value> {
@@ -22,6 +23,7 @@ interface Props<Value> {
 /** The switcher of a header. */
 export function PillSwitcher<Value extends string>({ label, options, value, onChange }: Props<Value>): ReactElement {
   const { colors } = useTheme();
+  const isCramped = useIsCramped();
   return (
     <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-2">
       {options.map(({ icon: Glyph, ...option }) => {
@@ -38,8 +40,8 @@ export function PillSwitcher<Value extends string>({ label, options, value, onCh
               selected ? 'bg-white' : 'bg-white/15',
             )}
           >
-            {Glyph && <Glyph size={15} color={color} aria-hidden />}
-            <Text variant="label" style={{ color }}>
+            {Glyph && !isCramped && <Glyph size={15} color={color} aria-hidden />}
+            <Text variant="label" capped style={{ color }}>
               {option.label}
             </Text>
           </Touchable>

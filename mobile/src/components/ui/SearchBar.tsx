@@ -22,7 +22,8 @@ export function SearchBar({ label, ...input }: Props): ReactElement {
         returnKeyType="search"
         autoCorrect={false}
         maxLength={100}
-        className="min-h-12 min-w-0 flex-1 rounded-control px-2 font-regular text-base text-ink web:outline-none"
+        maxFontSizeMultiplier={1.3}
+        className="min-h-12 min-w-0 flex-1 rounded-control px-2 font-regular text-[1rem] text-ink web:text-[min(1rem,21px)] web:leading-[1.5] web:outline-none"
         {...input}
       />
       {input.value ? (

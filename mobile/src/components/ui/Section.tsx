@@ -4,6 +4,7 @@ import type { Accent } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import { Button } from './Button';
 import { Text } from './Text';
+import { useIsCramped } from './textRoom';
 
 interface Props {
   title: string;
@@ -13,10 +14,11 @@ interface Props {
 
 export function Section({ title, accent = 'blue', action, children }: PropsWithChildren<Props>): ReactElement {
   const backgroundColor = useTheme().accent(accent);
+  const isCramped = useIsCramped();
   return (
     <View className="gap-3">
       <View className="flex-row flex-wrap items-center justify-between gap-2">
-        <View className="min-w-32 flex-1 gap-1">
+        <View className={isCramped ? 'shrink grow gap-1' : 'min-w-32 flex-1 gap-1'}>
           <Text variant="heading" role="heading" aria-level={2}>
             {title}
           </Text>

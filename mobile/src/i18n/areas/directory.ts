@@ -76,7 +76,7 @@ const es = {
     delete: 'Eliminar negocio',
     deleteQuestion: '¿Eliminar {{name}}?',
     deleteWarning:
-      'Se eliminan también sus reseñas, su flota y sus publicaciones, y no se puede deshacer. Si ya estaba en el mapa cuando lo reclamaste, sigue ahí con sus reseñas y sin dueño.',
+      'Se eliminan también sus reseñas, su flota y sus avisos, y no se puede deshacer. Si ya estaba en el mapa cuando lo reclamaste, sigue ahí con sus reseñas y sin dueño.',
   },
   hours: {
     hint: 'Elegí los días que abrís. Sin horarios no figurás como abierto ni como cerrado.',

@@ -15,14 +15,13 @@ const es = {
     nearMe: 'Cerca mío',
     locating: 'Ubicándote…',
     nearMeHint: 'A menos de {{distance}} de donde estás.',
-    minRating: 'Puntaje mínimo',
+    minRating: 'Puntuación mínima',
     anyRating: 'Cualquiera',
     ratingFrom: '{{stars}} o más',
     area: 'Río o zona',
     anywhere: 'Todo el Delta',
     findArea: 'Buscar un río o una zona',
     amenities: 'Comodidades',
-    sort: { switchTo: '{{current}}. Cambiar el orden', rating: 'Por puntaje', distance: 'Más cercanos' },
     collections: { open: 'Abiertos ahora', best: 'Mejor puntuados', new: 'Nuevos' },
     empty: {
       title: 'Todavía no hay lugares',
@@ -83,7 +82,6 @@ const en: typeof es = {
     anywhere: 'The whole Delta',
     findArea: 'Find a river or a zone',
     amenities: 'Amenities',
-    sort: { switchTo: '{{current}}. Change the order', rating: 'By rating', distance: 'Nearest' },
     collections: { open: 'Open right now', best: 'Best rated', new: 'New' },
     empty: {
       title: 'No places yet',

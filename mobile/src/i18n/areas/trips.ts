@@ -117,9 +117,9 @@ const es = {
     total: 'Total estimado',
     eachOf: 'Por persona ({{people}})',
     perPerson: '{{amount}} por persona',
-    sum: 'Combustible {{fuel}} + paradas {{stops}}',
+    sum: 'Combustible {{fuel}} +\u00a0paradas\u00a0{{stops}}',
     method:
-      'Las distancias son estimadas: la línea recta más un 30 % por las vueltas del río. No cuentan corriente ni viento.',
+      'Las distancias son estimadas: la línea recta más un 30\u00a0% por las vueltas del río. No cuentan corriente ni viento.',
     addRental: 'Sumar un alquiler',
     rentalAdded: 'Sumamos {{amount}} a Otros',
     noRentals: 'Todavía no hay alquileres con precio',

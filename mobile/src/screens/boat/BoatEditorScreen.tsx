@@ -1,3 +1,4 @@
+import { typedNumber } from '@delta/shared/rules/numbers';
 import { boatInputSchema, type BoatInput } from '@delta/shared/schemas/boat';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
@@ -5,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { BoatTypeField } from '../../components/boat/BoatTypeField';
 import { Form, SubmitButton } from '../../components/form/Form';
-import { TextField, typedNumber } from '../../components/form/TextField';
+import { TextField } from '../../components/form/TextField';
 import { PhotosField } from '../../components/photos/PhotosField';
 import { MissingRecord } from '../../components/trips/MissingRecord';
 import { SyncStatus } from '../../components/trips/SyncStatus';

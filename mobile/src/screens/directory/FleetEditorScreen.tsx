@@ -1,5 +1,6 @@
 import { RENTAL_PERIODS } from '@delta/shared/rules/fleet';
 import { currencyNamedIn } from '@delta/shared/rules/numbers';
+import { typedNumber } from '@delta/shared/rules/numbers';
 import type { BusinessDetail } from '@delta/shared/schemas/business';
 import { CURRENCIES } from '@delta/shared/schemas/common';
 import { fleetItemInputSchema, type FleetItem } from '@delta/shared/schemas/fleet';
@@ -9,7 +10,7 @@ import { BoatTypeField } from '../../components/boat/BoatTypeField';
 import { EditableBusiness } from '../../components/businessEditor/EditableBusiness';
 import { ChoiceField } from '../../components/form/ChoiceField';
 import { Form, SubmitButton } from '../../components/form/Form';
-import { TextField, typedNumber } from '../../components/form/TextField';
+import { TextField } from '../../components/form/TextField';
 import { PhotosField } from '../../components/photos/PhotosField';
 import { DeleteButton } from '../../components/ui/DeleteButton';
 import { Screen } from '../../components/ui/Screen';

@@ -76,11 +76,16 @@ function ListingDetail({ listing }: { listing: Listing }): ReactElement {
     <Screen title={t(`listingKind.${kind}`)} subtitle={sellerName} footer={footer}>
       {status !== 'active' && <Notice tone="warning" message={t(`listing.whyNotShown.${status}`)} />}
       {isOwn && <SellerNotice listing={listing} />}
-      <Gallery urls={listing.photoUrls} {...listingLook(listing)} label={title} />
-      <ListingSummary listing={listing}>
-        {status === 'active' && !isOwn && <FavoriteButton targetType="listing" targetId={id} />}
-        {status === 'active' && <IconButton icon={Share2} label={t('common.share')} onPress={share} />}
-      </ListingSummary>
+      <View>
+        <Gallery urls={listing.photoUrls} {...listingLook(listing)} label={title} />
+        {status === 'active' && (
+          <View className="absolute right-3 top-3 flex-row gap-2">
+            {!isOwn && <FavoriteButton targetType="listing" targetId={id} />}
+            <IconButton icon={Share2} label={t('common.share')} onPress={share} />
+          </View>
+        )}
+      </View>
+      <ListingSummary listing={listing} />
       {isOwn && <SellerActions listing={listing} onDone={(outcome) => outcome === 'deleted' && goBack()} />}
       <ListingSpecs listing={listing} />
       {description ? (

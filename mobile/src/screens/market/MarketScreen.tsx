@@ -13,6 +13,7 @@ import { ResultsBar } from '../../components/market/ResultsBar';
 import { SortSheet } from '../../components/market/SortSheet';
 import { FloatingButton } from '../../components/ui/Button';
 import { Chip, ChipRow } from '../../components/ui/Chip';
+import { PinnedChips } from '../../components/ui/PinnedChips';
 import { Screen } from '../../components/ui/Screen';
 import { SearchBar } from '../../components/ui/SearchBar';
 import { useListings } from '../../hooks/useListings';
@@ -66,22 +67,24 @@ export default function MarketScreen({ route: { params } }: ScreenProps<MarketPa
         <SearchBar label={t('market.search')} value={typed.q ?? ''} onChangeText={(q) => setSearch({ ...typed, q })} />
       }
     >
-      <ChipRow className="pt-3">
-        <Chip
-          role="button"
-          icon={SlidersHorizontal}
-          label={dotted(t('marketFilters.title'), activeFilters(search).length)}
-          onPress={() => setSheet('filters')}
-        />
-        {[undefined, ...LISTING_KINDS].map((kind) => (
+      <PinnedChips>
+        <ChipRow>
           <Chip
-            key={kind ?? 'all'}
-            label={kind ? t(`listingKinds.${kind}`) : t('market.everything')}
-            selected={kind === search.kind}
-            onPress={() => setSearch(tidySearch({ ...typed, kind }))}
+            role="button"
+            icon={SlidersHorizontal}
+            label={dotted(t('marketFilters.title'), activeFilters(search).length)}
+            onPress={() => setSheet('filters')}
           />
-        ))}
-      </ChipRow>
+          {[undefined, ...LISTING_KINDS].map((kind) => (
+            <Chip
+              key={kind ?? 'all'}
+              label={kind ? t(`listingKinds.${kind}`) : t('market.everything')}
+              selected={kind === search.kind}
+              onPress={() => setSearch(tidySearch({ ...typed, kind }))}
+            />
+          ))}
+        </ChipRow>
+      </PinnedChips>
       <ListingGrid
         // Another search starts at the top.
         key={JSON.stringify(search)}

@@ -16,6 +16,7 @@ import { SellerNotice } from '../../components/market/SellerNotice';
 import { Button, FloatingButton, IconButton } from '../../components/ui/Button';
 import { Chip, ChipRow } from '../../components/ui/Chip';
 import { List } from '../../components/ui/List';
+import { PinnedChips } from '../../components/ui/PinnedChips';
 import { Screen } from '../../components/ui/Screen';
 import { SearchBar } from '../../components/ui/SearchBar';
 import { Sheet } from '../../components/ui/Sheet';
@@ -95,16 +96,18 @@ export default function MyListingsScreen(): ReactElement {
       scrolls={false}
       headerContent={<SearchBar label={t('myListings.search')} value={text} onChangeText={setText} />}
     >
-      <ChipRow className="pt-3">
-        {[undefined, ...LISTING_STATUSES].map((option) => (
-          <Chip
-            key={option ?? 'all'}
-            label={option ? t(`listingStatuses.${option}`) : t('common.all')}
-            selected={option === status}
-            onPress={() => setStatus(option)}
-          />
-        ))}
-      </ChipRow>
+      <PinnedChips>
+        <ChipRow>
+          {[undefined, ...LISTING_STATUSES].map((option) => (
+            <Chip
+              key={option ?? 'all'}
+              label={option ? t(`listingStatuses.${option}`) : t('common.all')}
+              selected={option === status}
+              onPress={() => setStatus(option)}
+            />
+          ))}
+        </ChipRow>
+      </PinnedChips>
       <List source={source} renderItem={row} empty={empty} />
       {!repricedId && source.items?.length !== 0 && (
         <FloatingButton icon={Plus} label={t('market.post')} onPress={post} />

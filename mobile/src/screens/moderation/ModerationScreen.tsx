@@ -13,6 +13,7 @@ import { Button } from '../../components/ui/Button';
 import { Chip, ChipRow } from '../../components/ui/Chip';
 import { List } from '../../components/ui/List';
 import { PillSwitcher } from '../../components/ui/PillSwitcher';
+import { PinnedChips } from '../../components/ui/PinnedChips';
 import { Screen } from '../../components/ui/Screen';
 import { SearchBar } from '../../components/ui/SearchBar';
 import { Text } from '../../components/ui/Text';
@@ -45,16 +46,18 @@ function Queue(): ReactElement {
   const total = queue.firstPage?.total;
   return (
     <>
-      <ChipRow className="pt-4">
-        {[undefined, ...MODERATED_TYPES].map((type) => (
-          <Chip
-            key={type ?? 'all'}
-            label={t(type ? `moderation.types.${type}` : 'common.all')}
-            selected={type === targetType}
-            onPress={() => setTargetType(type)}
-          />
-        ))}
-      </ChipRow>
+      <PinnedChips>
+        <ChipRow>
+          {[undefined, ...MODERATED_TYPES].map((type) => (
+            <Chip
+              key={type ?? 'all'}
+              label={t(type ? `moderation.types.${type}` : 'common.all')}
+              selected={type === targetType}
+              onPress={() => setTargetType(type)}
+            />
+          ))}
+        </ChipRow>
+      </PinnedChips>
       <ModerationList
         source={queue}
         empty={{ icon: CircleCheck, title: t('moderation.emptyQueue'), message: t('moderation.emptyQueueHint') }}
@@ -82,7 +85,7 @@ function Hidden(): ReactElement {
   const hidden = useApiList('hiddenItems', { query: { q } }, { keepPrevious: true });
   return (
     <>
-      <View className="px-4 pt-4">
+      <View className="px-4 pb-2 pt-3">
         <SearchBar label={t('moderation.searchHidden')} value={typed} onChangeText={setTyped} />
       </View>
       <ModerationList

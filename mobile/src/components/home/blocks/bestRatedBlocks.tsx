@@ -7,9 +7,9 @@ import { useTranslation } from 'react-i18next';
 import { useNow } from '../../../hooks/useNow';
 import { usePosition } from '../../../hooks/usePosition';
 import { useCatalog } from '../../../store/catalog.store';
-import { preferences } from '../../../store/preferences.store';
 import { RentalCard } from '../../rentals/RentalCard';
 import { Block, BusinessBlock } from './Block';
+import { useSurroundings } from './useSurroundings';
 
 const TRADES_WITHIN_KM = 10;
 const LUNCH_HOURS = { from: 11, until: 16 };
@@ -20,10 +20,7 @@ const standing = (picks: readonly Business[]): 'rated' | 'unrated' => (picks[0]?
 export function BestTrades(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const catalog = useCatalog();
-  const now = useNow();
-  const position = usePosition();
-  const dock = preferences.useValue((chosen) => chosen.dock);
+  const { catalog, now, position, dock } = useSurroundings();
   const origin = position ?? dock;
   const { trades, isNear } = useMemo(() => {
     const section = 'directory';

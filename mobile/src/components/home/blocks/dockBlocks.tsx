@@ -6,13 +6,13 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFavoriteBusinesses } from '../../../hooks/useFavorites';
 import { useNow } from '../../../hooks/useNow';
-import { usePosition } from '../../../hooks/usePosition';
 import { useCatalog } from '../../../store/catalog.store';
 import { useWaterways } from '../../../store/chart.store';
 import { preferences } from '../../../store/preferences.store';
 import { DockCard } from '../DockCard';
 import { LinkCard } from '../LinkCard';
 import { BusinessBlock } from './Block';
+import { useSurroundings } from './useSurroundings';
 
 const NEAR_DOCK_KM = 5;
 const SAVED_SHOWN = 5;
@@ -58,10 +58,7 @@ export function SavedBusinesses(): ReactElement {
 export function NearestMarinas(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const catalog = useCatalog();
-  const now = useNow();
-  const position = usePosition();
-  const dock = preferences.useValue((chosen) => chosen.dock);
+  const { catalog, now, position, dock } = useSurroundings();
   const origin = dock ?? position;
   const marinas = useMemo(
     () => catalog.businesses.select({ category: 'marina', ...(origin && nearestFirst(origin)) }, now, PICKS),

@@ -3,7 +3,6 @@ import { useNavigation } from '@react-navigation/native';
 import Tag from 'lucide-react-native/icons/tag';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useApi } from '../../../hooks/useApi';
 import { useBlockedIds } from '../../../hooks/useBlocked';
 import { ListingCard } from '../../market/ListingCard';
@@ -49,9 +48,7 @@ function ListingBlock({ title, listings, condition }: Props): ReactElement | nul
     <Block title={title} accent="amber" onSeeAll={openMarket}>
       <Carousel>
         {shown.map((listing) => (
-          <View key={listing.id} className="w-40">
-            <ListingCard listing={listing} />
-          </View>
+          <ListingCard key={listing.id} listing={listing} />
         ))}
       </Carousel>
     </Block>
