@@ -214,6 +214,25 @@ test('a moderator adds a place with no owner and no contacts, and corrects it', 
   ]);
 });
 
+test('a business is shared by a link that opens it, and its pin goes to a maps app', async ({ page, server }) => {
+  await server.approvedBusiness(await server.newUser(), { name: 'Taller Sauce', lat: -34.39, lng: -58.57 });
+  await page.addInitScript(() => {
+    navigator.share = async ({ text }) => void (window.shared = text);
+    window.open = (address) => void (window.opened = address);
+  });
+  await openDirectory(page);
+  await card(page, 'Taller Sauce').click();
+
+  await button(page, /^Abrir en mapas/).click();
+  await expect.poll(() => page.evaluate(() => window.opened)).toMatch(/^https:.*-34\.39\D.*-58\.57\D/);
+
+  await button(page, 'Compartir').click();
+  const [name, link] = (await page.evaluate(() => window.shared)).split('\n');
+  expect(name).toBe('Taller Sauce');
+  await page.goto(link);
+  await expect(heading(page, 'Taller Sauce')).toBeVisible();
+});
+
 test.describe('on the demo data', () => {
   test.use({ demo: true, viewport: { width: 360, height: 740 } });
 

@@ -137,6 +137,7 @@ test('the choice is asked once, and survives a restart, sign-up, no signal and a
   await field(page, 'Tu nombre').fill('Ana Prueba');
   await field(page, 'Correo electrónico').fill(account.email);
   await field(page, 'Contraseña').fill(account.password);
+  await page.getByRole('checkbox', { name: /^Acepto los términos/ }).click();
   await button(page, 'Crear cuenta').click();
   await expect(screenTitle(page)).toHaveText('Hola, Ana');
 

@@ -238,3 +238,18 @@ test.describe('on the demo data', () => {
     await expect(button(buyer, /Semirrígido Biguá.*15\.000.*Bajó 6 %.*Antes US\$\s16\.000/)).toBeVisible();
   });
 });
+
+test('a browser that cannot share copies the listing with its price and link', async ({ page, context, server }) => {
+  const seller = await server.newUser();
+  const { id } = await seller.post('/listings', listingInput({ title: 'Bote Biguá', price: 900, currency: 'USD' }));
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await page.addInitScript(() => delete Navigator.prototype.share);
+  await page.goto(`/listing/${id}`);
+
+  await button(page, 'Compartir').click();
+
+  await expect(text(page, /^Copiado/)).toBeVisible();
+  const [summary, link] = (await page.evaluate(() => navigator.clipboard.readText())).split('\n');
+  expect(summary).toMatch(/^Bote Biguá\s· US\$\s900$/);
+  expect(link).toBe(`${server.url}/listing/${id}`);
+});

@@ -1,4 +1,5 @@
 import { jpegBytes } from '../backend/test/support/images';
+import { DELTA_CENTRE } from '../shared/src/rules/geo';
 import { button, field, heading, openTab, signIn, submitSignIn, text } from './support/app';
 import { expect, test } from './support/fixtures';
 import {
@@ -181,3 +182,27 @@ test('trips, a boat and its photo are changed with no signal, and reach the serv
   expect((await account.send('GET', photoUrl)).status).toBe(200);
   expect((await server.guest.send('GET', photoUrl)).status).toBe(404);
 });
+
+for (const source of ['Mapa', 'Punto libre']) {
+  test(`a free pin is set by tapping the map: ${source}`, async ({ page, server }) => {
+    const account = await server.newUser();
+    const { id } = await putTrip(account, { stages: [] });
+    await signIn(page, account);
+    await page.goto(`/trip/${id}`);
+    await button(page, 'Agregar parada').click();
+    await radio(page, source).click();
+    const map = page.getByRole('group', { name: 'Mapa del Delta' }).filter({ visible: true });
+    await expect(map.getByText(/^Río /).first()).toBeVisible();
+
+    await map.click({ position: { x: 40, y: 40 } });
+    await button(page, 'Agregar a la salida').click();
+
+    await expect(stages(page)).toHaveCount(1);
+    await expect.poll(async () => (await tripsOf(account))[0].stages).toHaveLength(1);
+    const [{ placeId, lat, lng }] = (await tripsOf(account))[0].stages;
+    expect(placeId).toBeNull();
+    // The tap was north-west of the middle of the map.
+    expect(lat).toBeGreaterThan(DELTA_CENTRE.lat);
+    expect(lng).toBeLessThan(DELTA_CENTRE.lng);
+  });
+}

@@ -15,7 +15,7 @@ function declaredScreens() {
   });
 }
 
-export async function demoAccount(server, email) {
+async function demoAccount(server, email) {
   const password = server.demoPassword;
   const { token, user } = await server.guest.post('/auth/sign-in', { email, password });
   return { ...apiClient(server.url, token), user, password };
