@@ -33,6 +33,7 @@ export function ContactButtons({ contacts: { phone, messageNumber, email }, subj
         <Button
           key={button.label}
           compact
+          capped
           tone={index ? 'tinted' : 'primary'}
           className="min-h-12 grow gap-1.5 px-1.5"
           {...button}

@@ -1,11 +1,9 @@
-import type { LucideIcon } from 'lucide-react-native';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { classes } from '../../theme/classes';
 import type { Accent } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
-import { IconSquare } from './Icon';
-import { Text } from './Text';
+import { RowContent, type RowContentProps } from './RowContent';
 import { Touchable } from './Touchable';
 
 export function Card({
@@ -24,11 +22,7 @@ export function Card({
   );
 }
 
-interface RowProps {
-  icon: LucideIcon;
-  accent: Accent;
-  title: string;
-  subtitle?: string;
+interface RowProps extends RowContentProps {
   onPress?(): void;
   /** Beside the tappable part, so it may be a button of its own. */
   trailing?: ReactNode;
@@ -37,27 +31,13 @@ interface RowProps {
 }
 
 /** The card of most lists: coloured edge, icon square, title, and further lines as children. */
-export function RowCard({
-  icon,
-  accent,
-  title,
-  subtitle,
-  onPress,
-  trailing,
-  footer,
-  children,
-}: PropsWithChildren<RowProps>): ReactElement {
+export function RowCard({ onPress, trailing, footer, ...content }: PropsWithChildren<RowProps>): ReactElement {
   const Body = onPress ? Touchable : View;
   return (
-    <Card accent={accent} className="gap-0 p-0">
+    <Card accent={content.accent} className="gap-0 p-0">
       <View className="flex-row items-center">
         <Body {...(onPress && { onPress: () => onPress() })} className="flex-1 flex-row items-center gap-3 p-3">
-          <IconSquare icon={icon} accent={accent} />
-          <View className="flex-1 gap-0.5">
-            <Text variant="strong">{title}</Text>
-            {subtitle ? <Text variant="detail">{subtitle}</Text> : null}
-            {children}
-          </View>
+          <RowContent {...content} />
         </Body>
         {trailing ? <View className="pr-3">{trailing}</View> : null}
       </View>

@@ -4,6 +4,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import { classes } from '../../theme/classes';
 import { Icon } from './Icon';
+import { HAS_MOUSE } from './pointer';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -54,7 +55,7 @@ export function ChipRow({ children, className }: PropsWithChildren<{ className?:
   return (
     <ScrollView
       horizontal
-      showsHorizontalScrollIndicator={false}
+      showsHorizontalScrollIndicator={HAS_MOUSE}
       keyboardShouldPersistTaps="handled"
       className={classes('shrink-0 grow-0', className)}
       contentContainerClassName="gap-2 px-4"

@@ -21,7 +21,7 @@ interface Props {
   className?: string;
 }
 
-export function photoAddress(url: string, size: PhotoSize): string {
+function photoAddress(url: string, size: PhotoSize): string {
   return url.startsWith('/api/') ? `${SERVER_URL}${url}${size === 'card' ? '?size=card' : ''}` : url;
 }
 

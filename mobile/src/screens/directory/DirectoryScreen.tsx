@@ -11,6 +11,7 @@ import { ProfessionalCard } from '../../components/directory/ProfessionalCard';
 import { SortButton } from '../../components/directory/SortButton';
 import { Chip, ChipRow } from '../../components/ui/Chip';
 import { List } from '../../components/ui/List';
+import { PinnedChips } from '../../components/ui/PinnedChips';
 import { Screen } from '../../components/ui/Screen';
 import { Text } from '../../components/ui/Text';
 import { useDirectory, type DirectoryFilters } from '../../hooks/useDirectory';
@@ -49,17 +50,19 @@ export default function DirectoryScreen({ route }: ScreenProps<DirectoryParams['
 
   return (
     <Screen title={t('directory.title')} subtitle={t('directory.subtitle')} scrolls={false}>
-      <ChipRow className="pt-4">
-        <Chip label={t('common.all')} selected={!trade} onPress={() => chooseTrade()} />
-        {trades.map((category) => (
-          <Chip
-            key={category}
-            label={t(`category.${category}`)}
-            selected={category === trade}
-            onPress={() => chooseTrade(category)}
-          />
-        ))}
-      </ChipRow>
+      <PinnedChips>
+        <ChipRow>
+          <Chip label={t('common.all')} selected={!trade} onPress={() => chooseTrade()} />
+          {trades.map((category) => (
+            <Chip
+              key={category}
+              label={t(`category.${category}`)}
+              selected={category === trade}
+              onPress={() => chooseTrade(category)}
+            />
+          ))}
+        </ChipRow>
+      </PinnedChips>
       <List
         source={source}
         question={trade}
