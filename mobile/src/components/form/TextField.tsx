@@ -98,9 +98,3 @@ export function TextField({ name, onChangeText, ...props }: Props & { name: stri
   };
   return <TextBox {...props} value={value} onChangeText={change} onBlur={onBlur} error={error} />;
 }
-
-/** A stored number as a field's text. It has no thousands separator, so it reads back as it was. */
-export function typedNumber(value: number | null | undefined, format: Format): string {
-  const text = value === null || value === undefined ? '' : String(value);
-  return format.language === 'es' ? text.replace('.', ',') : text;
-}
