@@ -18,6 +18,9 @@
         height: 100%;
         margin: 0;
       }
+      * {
+        scrollbar-width: thin;
+      }
       body {
         overflow: hidden;
       }

@@ -8,12 +8,14 @@ import { Badge, Notice } from '../ui/Badge';
 import { Button } from '../ui/Button';
 import { Card, RowCard } from '../ui/Card';
 import { Text } from '../ui/Text';
+import { useIsCramped } from '../ui/textRoom';
 
 /** Who is signed in, or the way to sign in. */
 export function AccountCard(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { user, token } = useSession();
+  const isCramped = useIsCramped();
   const signInButton = (
     <Button className="grow" label={t('account.signIn')} onPress={() => navigation.navigate('SignIn')} />
   );
@@ -42,11 +44,13 @@ export function AccountCard(): ReactElement {
   return (
     <Card>
       <View className="flex-row items-center gap-4">
-        <View aria-hidden className="h-16 w-16 items-center justify-center rounded-full bg-primary">
-          <Text variant="display" allowFontScaling={false} className="text-on-primary">
-            {initial.toUpperCase()}
-          </Text>
-        </View>
+        {!isCramped && (
+          <View aria-hidden className="h-16 w-16 items-center justify-center rounded-full bg-primary">
+            <Text variant="display" allowFontScaling={false} className="text-on-primary">
+              {initial.toUpperCase()}
+            </Text>
+          </View>
+        )}
         <View className="flex-1 gap-0.5">
           <Text variant="heading">{user.displayName}</Text>
           <Text variant="detail">{user.email}</Text>
