@@ -15,10 +15,10 @@ type Props = PropsWithChildren<{ entry: ScreenEntry<never> | undefined }>;
 
 /** Wraps each screen: checks who may see it, covers its loading, and contains its crash. */
 export function ScreenGate(props: Props): ReactElement {
-  // On the web a tab that is out of sight would still take the keyboard's focus, and be restyled with each switch.
+  // On the web a tab that is out of sight would still take the keyboard's focus.
   const isOutOfSight = !useIsFocused() && Platform.OS === 'web';
   return (
-    <View className="flex-1" style={isOutOfSight ? ({ contentVisibility: 'hidden' } as object) : undefined}>
+    <View className="flex-1" style={isOutOfSight ? ({ visibility: 'hidden' } as object) : undefined}>
       <ErrorBoundary FallbackComponent={CrashScreen}>
         <Admitted {...props} />
       </ErrorBoundary>
