@@ -1,4 +1,3 @@
-
 // Node has these and Hermes does not, so code that needs one fails here as it would on a phone.
 for (const name of ['PluralRules', 'RelativeTimeFormat', 'ListFormat', 'DisplayNames', 'Segmenter', 'Locale'])
   Reflect.deleteProperty(Intl, name);
