@@ -6,7 +6,7 @@ import { createServer } from 'node:https';
 import path from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
 import { findMongod, MONGODB_VERSION } from '../src/database/mongodBinary';
-import { runCommand } from './support/command';
+import { startProcess } from './support/command';
 import { scratchFolder } from './support/folders';
 
 test.runIf(process.platform === 'linux')(
@@ -41,6 +41,7 @@ test.runIf(process.platform === 'linux')(
 
     const environment = {
       PATH: folder,
+      PORT: '0',
       MONGOD_BIN: '',
       DATA_DIR: inFolder('data'),
       XDG_CACHE_HOME: inFolder('cache'),
@@ -48,8 +49,9 @@ test.runIf(process.platform === 'linux')(
       MONGOMS_DOWNLOAD_MIRROR: `https://127.0.0.1:${mirror.address().port}`,
     };
     for (let run = 0; run < 2; run++) {
-      const { stderr } = await runCommand(['moderator', 'add', 'nadie@example.com'], environment);
-      expect(stderr).toContain('No account has the address');
+      const server = await startProcess(environment);
+      const { status } = await fetch(`${server.url}/api/health`).finally(() => server.stop());
+      expect(status).toBe(200);
     }
     expect(asked.filter((url) => url.endsWith('.tgz'))).toEqual([expect.stringContaining(MONGODB_VERSION)]);
   },
