@@ -1,11 +1,8 @@
 import { randomBytes, scrypt, timingSafeEqual } from 'node:crypto';
-import pLimit from 'p-limit';
+import { asHeavyWork } from './heavyWork';
 
 const COST = { N: 2 ** 15, r: 8, p: 3 };
 const KEY_BYTES = 32;
-
-// Hashing shares Node's four worker threads with photos and compression, and must not take them all.
-const hashing = pLimit(2);
 
 export async function hashPassword(password: string): Promise<string> {
   const salt = randomBytes(16).toString('base64url');
@@ -23,7 +20,7 @@ export async function isPasswordRight(password: string, stored: string | undefin
 
 function derive(password: string, salt: string, cost: typeof COST): Promise<Buffer> {
   const options = { ...cost, maxmem: 256 * cost.N * cost.r };
-  return hashing(
+  return asHeavyWork(
     () =>
       new Promise<Buffer>((resolve, reject) => {
         scrypt(password.normalize('NFKC'), salt, KEY_BYTES, options, (error, key) =>

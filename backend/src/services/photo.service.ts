@@ -5,6 +5,7 @@ import sharp, { type ResizeOptions } from 'sharp';
 import { FileModel, type FileUse } from '../models/file.model';
 import { ApiError, invalidFields, notFound } from './ApiError';
 import { newFileId, openFile, storeFile, type FileReply } from './file.service';
+import { asHeavyWork } from './heavyWork';
 import { assertRoomFor } from './limits';
 
 const PHOTO_PATH = '/api/photos/';
@@ -28,7 +29,7 @@ export async function storePhoto(
   if (earlier) return PHOTO_PATH + earlier._id;
   assertRoomFor('files', await FileModel.countDocuments({ 'metadata.ownerId': ownerId, 'metadata.originalId': null }));
 
-  const { full, card } = await encoding(() => reencode(bytes));
+  const { full, card } = await encoding(() => asHeavyWork(() => reencode(bytes)));
   const id = newFileId();
   const metadata = { ownerId, kind: 'photo', use: isPrivate ? 'private' : 'unused' } as const;
   // The photo itself goes last: once it exists, its small version does too.
