@@ -73,9 +73,9 @@ async function writeAll(tx: Transaction, saves: readonly Save[]): Promise<Outcom
   if (!changes.length) return outcomes;
 
   await rawCollection(ReviewModel).bulkWrite(
-    changes.map(({ after: { _id, ...fields } }) => ({
-      updateOne: { filter: { _id }, update: { $set: fields }, upsert: true },
-    })),
+    changes.map(({ before, after }) =>
+      before ? { replaceOne: { filter: { _id: after._id }, replacement: after } } : { insertOne: { document: after } },
+    ),
     { session },
   );
   await adjustRatings(tx, businesses, changes);

@@ -12,12 +12,14 @@ import { SortedList } from './SortedList';
 export const NEARBY_KM = 2;
 const NEARBY_PER_CATEGORY = 20;
 
-const ratingKey = ({ ratingAvg, ratingCount, name, id }: Business): SortKey => [
-  -ratingAvg,
-  -ratingCount,
-  foldText(name),
-  id,
-];
+// Placing one business compares it with dozens, and folding their names each time would be most of the cost.
+const ratingKeys = new WeakMap<Business, SortKey>();
+
+function ratingKey(business: Business): SortKey {
+  const { ratingAvg, ratingCount, name, id } = business;
+  if (!ratingKeys.has(business)) ratingKeys.set(business, [-ratingAvg, -ratingCount, foldText(name), id]);
+  return ratingKeys.get(business) as SortKey;
+}
 
 const distanceKey = (origin: Point, business: Business): SortKey => [gapBetween(origin, business), business.id];
 
