@@ -27,6 +27,8 @@ export function buildServer() {
       entryPoints: { cli: 'backend/src/cli/main.ts', keeper: 'backend/src/database/keeper.js' },
       outdir: 'dist/server',
       bundle: true,
+      // A server that never imports, mails or downloads MongoDB never loads those libraries.
+      splitting: true,
       platform: 'node',
       format: 'esm',
       target: 'node20',

@@ -1,7 +1,6 @@
 import { Command } from 'commander';
 import type { Outcome } from '../importer/entries';
 import { importEntries, type ImportOptions } from '../importer/importEntries';
-import { readEntries } from '../importer/readEntries';
 import { withDatabase } from './withDatabase';
 
 const RESULTS: Outcome['result'][] = ['added', 'updated', 'unchanged', 'skipped'];
@@ -13,6 +12,7 @@ export const importCommand = new Command('import')
   .option('--anywhere', 'also take what lies outside the Delta')
   .action(async (file: string, options: ImportOptions) => {
     console.error(`Reading ${file}…`);
+    const { readEntries } = await import('../importer/readEntries');
     const entries = await readEntries(file);
     console.error(`Checking ${entries.length} ${entries.length === 1 ? 'entry' : 'entries'}…`);
     const onProgress = (written: number, total: number): void => console.error(`Written ${written} of ${total}`);

@@ -1,4 +1,3 @@
-import { createTransport } from 'nodemailer';
 import { logger } from '../config/logger';
 import { settings } from '../config/settings';
 
@@ -14,6 +13,7 @@ export async function sendMail({ to, subject, text }: Mail): Promise<void> {
   if (!SMTP_URL) return;
   const from = { name: 'Delta Náutico', address: CONTACT_EMAIL ?? `no-reply@${new URL(PUBLIC_URL).hostname}` };
   try {
+    const { createTransport } = (await import('nodemailer')).default;
     await createTransport(SMTP_URL).sendMail({ from, to: { name: '', address: to }, subject, text });
   } catch (err) {
     logger.error({ err }, 'A mail could not be sent');
