@@ -1,8 +1,8 @@
 import { isDeepStrictEqual } from 'node:util';
 import { inTransaction } from '../database/transaction';
-import { BusinessModel } from '../models/business.model';
+import { BusinessModel, type BusinessRecord } from '../models/business.model';
 import { WaterwayModel } from '../models/waterway.model';
-import { changeBusiness, insertBusinesses } from '../services/businessStore.service';
+import { changeBusinesses, insertBusinesses } from '../services/businessStore.service';
 import { outcome, type Entry, type Outcome, type WaterwayEntry } from './entries';
 import { planBusinesses, type PlannedWrite } from './planBusinesses';
 import { screenEntry } from './screening';
@@ -44,15 +44,20 @@ function writeBatch(plans: PlannedWrite[]): Promise<void> {
       tx,
       plans.flatMap((plan) => plan.insert ?? []),
     );
+    const updatedIds = plans.flatMap((plan) => plan.update?.record._id ?? []);
+    const stored = await BusinessModel.find({ _id: { $in: updatedIds } }, 'revision', { session: tx.session }).lean();
+    const revisions = new Map(stored.map(({ _id, revision }) => [_id, revision]));
+    const updates: [BusinessRecord, Partial<BusinessRecord>][] = [];
     for (const plan of plans) {
       if (!plan.update) continue;
-      const { _id, revision } = plan.update.record;
-      if (await BusinessModel.exists({ _id, revision }).session(tx.session)) {
-        await changeBusiness(tx, _id, { ...plan.update.changes, updatedAt: new Date().toISOString() });
+      const { record, changes } = plan.update;
+      if (revisions.get(record._id) === record.revision) {
+        updates.push([record, { ...changes, updatedAt: new Date().toISOString() }]);
       } else {
         plan.outcome = outcome(plan.outcome, 'skipped', 'changed in the app during the import; run it again');
       }
     }
+    await changeBusinesses(tx, updates);
   });
 }
 

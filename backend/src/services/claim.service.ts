@@ -14,7 +14,7 @@ import { assertRoomFor } from './limits';
 import { logAction } from './log.service';
 import { notifyModerators, notifyOfDecision } from './notification.service';
 import { mapPage, pageOfRecords } from './pageOfRecords';
-import { refreshRating } from './rating.service';
+import { refreshRatings } from './rating.service';
 
 export async function claimsOf(claimantId: string, query: PageQuery): Promise<Page<Claim>> {
   return mapPage(await pageOfRecords(ClaimModel, { claimantId }, query), toClaim);
@@ -68,7 +68,7 @@ async function withdrawOwnReview(tx: Transaction, businessId: string, authorId: 
   const review = await ReviewModel.findOneAndDelete({ businessId, authorId }, { session }).lean();
   if (!review) return;
   await ReportModel.deleteMany({ targetId: review._id }, { session });
-  await refreshRating(tx, businessId);
+  await refreshRatings(tx, [businessId]);
 }
 
 function assertOwnerless({ ownerId }: BusinessRecord): void {

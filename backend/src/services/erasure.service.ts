@@ -17,9 +17,12 @@ import { changeBusiness, removeBusiness } from './businessStore.service';
 import { deleteFiles } from './file.service';
 import { changeListing, removeListings } from './listingStore.service';
 import { photoIdOf } from './photo.service';
-import { refreshRating } from './rating.service';
+import { refreshRatings } from './rating.service';
 import { releasePlace, wasClaimed } from './releasePlace.service';
 import { endSessionsOf } from './session.service';
+
+/** Transactions take turns, and a prolific author's leaving must not hold up everyone else's writes. */
+const REVIEWS_AT_ONCE = 50;
 
 /** What the public sees goes first. */
 const STEPS = [
@@ -66,14 +69,16 @@ function eraseBusinesses(ownerId: string): Promise<void> {
 }
 
 async function eraseReviews(authorId: string): Promise<void> {
-  // One transaction each, so that a prolific author's leaving does not hold up everyone else's writes.
-  for (const { _id, businessId } of await ReviewModel.find({ authorId }, 'businessId').lean()) {
+  while (await ReviewModel.exists({ authorId })) {
     await inTransaction(async (tx) => {
-      const { deletedCount } = await ReviewModel.deleteOne({ _id }, { session: tx.session });
-      if (!deletedCount) return;
-      await ReportModel.deleteMany({ targetId: _id }, { session: tx.session });
-      await eraseLogAbout(tx, [_id]);
-      await refreshRating(tx, businessId);
+      const { session } = tx;
+      const reviews = await ReviewModel.find({ authorId }, 'businessId', { session, limit: REVIEWS_AT_ONCE }).lean();
+      const ids = reviews.map(({ _id }) => _id);
+      const businessIds = reviews.map(({ businessId }) => businessId);
+      await ReviewModel.deleteMany({ _id: { $in: ids } }, { session });
+      await ReportModel.deleteMany({ targetId: { $in: ids } }, { session });
+      await eraseLogAbout(tx, ids);
+      await refreshRatings(tx, businessIds);
     });
   }
 }

@@ -11,7 +11,7 @@ import { ApiError, notFound } from './ApiError';
 import { changeBusiness, findBusiness } from './businessStore.service';
 import { handOver } from './claim.service';
 import { changeListing, findListing } from './listingStore.service';
-import { refreshRating } from './rating.service';
+import { refreshRatings } from './rating.service';
 
 interface Verdict extends Decision {
   status: string;
@@ -89,7 +89,7 @@ const review: Finder = async (tx, id) => {
     async settle({ status }) {
       if (status === record.status) return;
       await ReviewModel.updateOne({ _id: id }, { status }, { session: tx.session });
-      await refreshRating(tx, record.businessId);
+      await refreshRatings(tx, [record.businessId]);
     },
   };
 };

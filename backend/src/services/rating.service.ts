@@ -1,18 +1,26 @@
 import { ratingOf, type StarCounts } from '@delta/shared/rules/ratings';
 import type { Transaction } from '../database/transaction';
-import type { BusinessRecord } from '../models/business.model';
+import { BusinessModel, type BusinessRecord } from '../models/business.model';
 import { ReviewModel, type ReviewRecord } from '../models/review.model';
-import { changeBusiness, changeBusinesses } from './businessStore.service';
+import { changeBusinesses } from './businessStore.service';
 
-/** Recounts a business's rating from its visible reviews. Call it in the transaction that changed them. */
-export async function refreshRating(tx: Transaction, businessId: string): Promise<void> {
-  const groups = await ReviewModel.aggregate<{ _id: number; count: number }>([
-    { $match: { businessId, status: 'visible' } },
-    { $group: { _id: '$stars', count: { $sum: 1 } } },
+/** Recounts ratings from visible reviews. Call it in the transaction that changed them. */
+export async function refreshRatings(tx: Transaction, businessIds: string[]): Promise<void> {
+  const businesses = await BusinessModel.find({ _id: { $in: businessIds } })
+    .session(tx.session)
+    .lean();
+  const groups = await ReviewModel.aggregate<{ _id: [businessId: string, stars: number]; count: number }>([
+    { $match: { businessId: { $in: businessIds }, status: 'visible' } },
+    { $group: { _id: ['$businessId', '$stars'], count: { $sum: 1 } } },
   ]).session(tx.session);
-  const starCounts: StarCounts = [0, 0, 0, 0, 0];
-  for (const { _id: stars, count } of groups) starCounts[stars - 1] = count;
-  await changeBusiness(tx, businessId, { starCounts, ...ratingOf(starCounts) });
+  const counts = new Map(groups.map(({ _id, count }) => [_id.join(' '), count]));
+  await changeBusinesses(
+    tx,
+    businesses.map((business) => {
+      const starCounts = [1, 2, 3, 4, 5].map((stars) => counts.get(`${business._id} ${stars}`) ?? 0) as StarCounts;
+      return [business, { starCounts, ...ratingOf(starCounts) }];
+    }),
+  );
 }
 
 export interface ReviewChange {

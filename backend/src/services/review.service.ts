@@ -9,7 +9,7 @@ import { ReviewModel, toPublicReview, toReview, type ReviewRecord } from '../mod
 import { publicData } from '../readModel/PublicData';
 import { notFound } from './ApiError';
 import { mapPage, pageOfRecords } from './pageOfRecords';
-import { refreshRating } from './rating.service';
+import { refreshRatings } from './rating.service';
 
 type Order = [field: 'stars' | 'createdAt' | '_id', direction: 1 | -1][];
 
@@ -66,7 +66,7 @@ export function deleteReview(author: User, businessId: string): Promise<void> {
       return;
     }
     await ReviewModel.deleteOne({ _id }, { session });
-    await refreshRating(tx, businessId);
+    await refreshRatings(tx, [businessId]);
   });
 }
 
