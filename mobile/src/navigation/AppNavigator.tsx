@@ -1,9 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNavigationContainerRef, DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { createNativeStackNavigator, type NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import { useEffect, useState, type ComponentType, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen } from '../components/ui/Screen';
+import { Platform } from 'react-native';
 import { dotted } from '../i18n/format';
 import { useSession } from '../store/session.store';
 import { useTheme } from '../theme/useTheme';
@@ -20,7 +20,13 @@ export const navigator = createNavigationContainerRef<StackParams>();
 const Stack = createNativeStackNavigator<StackParams>();
 const Tab = createBottomTabNavigator<TabParams>();
 
-const Unbuilt = (): ReactElement => <Screen title="Delta Náutico" />;
+const STACK_OPTIONS: NativeStackNavigationOptions = {
+  headerShown: false,
+  // From iOS 26 a swipe anywhere would go back, so dragging a map to the right would leave its screen.
+  fullScreenGestureEnabled: false,
+  // Otherwise a browser gives a covered screen no size, and its list, finding that every row fits, draws them all.
+  presentation: Platform.OS === 'web' ? 'transparentModal' : 'card',
+};
 
 function screenFor(name: keyof typeof SCREENS): {
   component: ComponentType<object>;
@@ -28,7 +34,7 @@ function screenFor(name: keyof typeof SCREENS): {
 } {
   const entry = SCREENS[name];
   return {
-    component: (entry?.component ?? Unbuilt) as ComponentType<object>,
+    component: entry.component as ComponentType<object>,
     layout: ({ children }) => <ScreenGate entry={entry}>{children}</ScreenGate>,
   };
 }
@@ -74,11 +80,7 @@ export function AppNavigator(): ReactElement {
         colors: { ...DefaultTheme.colors, primary: colors.primary, background: colors.page, card: colors.card },
       }}
     >
-      <Stack.Navigator
-        UNSTABLE_router={withoutReordering}
-        // From iOS 26 a swipe anywhere would go back, so dragging a map to the right would leave its screen.
-        screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
-      >
+      <Stack.Navigator UNSTABLE_router={withoutReordering} screenOptions={STACK_OPTIONS}>
         <Stack.Screen name="Tabs" component={Tabs} />
         {STACK_NAMES.map((name) => (
           // One screen for each record, so that going from a business to another and back works.

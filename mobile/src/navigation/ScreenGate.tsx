@@ -11,7 +11,7 @@ import { CrashScreen } from '../screens/emergency/CrashScreen';
 import { useSession } from '../store/session.store';
 import type { ScreenEntry } from './screenTable';
 
-type Props = PropsWithChildren<{ entry: ScreenEntry<never> | undefined }>;
+type Props = PropsWithChildren<{ entry: ScreenEntry<never> }>;
 
 /** Wraps each screen: checks who may see it, covers its loading, and contains its crash. */
 export function ScreenGate(props: Props): ReactElement {
@@ -29,13 +29,13 @@ export function ScreenGate(props: Props): ReactElement {
 function Admitted({ entry, children }: Props): ReactElement {
   const { t } = useTranslation();
   const { user, loaded } = useSession();
-  const access = entry?.access ?? 'public';
+  const { access, waitsForNothing } = entry;
   const loading = (
     <Screen title={t('common.appName')}>
       <Skeleton />
     </Screen>
   );
-  if (!loaded && !entry?.waitsForNothing) return loading;
+  if (!loaded && !waitsForNothing) return loading;
   if (access !== 'public' && !user) return <AccountEntry />;
   if (access === 'moderator' && user?.role !== 'moderator') {
     return (

@@ -3,7 +3,7 @@ import { SERVER_URL } from '../services/serverAddress';
 import { SCREENS, STACK_NAMES, TAB_NAMES, type StackParams } from './screens';
 
 const pathsOf = (names: readonly (keyof typeof SCREENS)[]): Record<string, string> =>
-  Object.fromEntries(names.map((name) => [name, SCREENS[name]?.path ?? name.toLowerCase()]));
+  Object.fromEntries(names.map((name) => [name, SCREENS[name].path]));
 
 export const linking: LinkingOptions<StackParams> = {
   prefixes: ['deltanautico://', SERVER_URL].filter(Boolean),

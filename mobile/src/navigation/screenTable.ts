@@ -16,4 +16,4 @@ export interface ScreenEntry<Params> {
   waitsForNothing?: true;
 }
 
-export type ScreenTable<ParamList> = { [Name in keyof ParamList]?: ScreenEntry<ParamList[Name]> };
+export type ScreenTable<ParamList> = { [Name in keyof ParamList]: ScreenEntry<ParamList[Name]> };

@@ -1,3 +1,4 @@
+import { aBusiness } from '../shared/test/factories';
 import { button, heading, openTab, text } from './support/app';
 import { expect, test } from './support/fixtures';
 
@@ -45,4 +46,27 @@ test('a scrolled Directory keeps its place behind another tab, and starts from t
 
   await page.getByRole('radio', { name: /^Electric/ }).click();
   await expect(filter).toBeInViewport({ ratio: 1 });
+});
+
+test('a list of 2,000 mounts few cards, and keeps them and its place behind another screen', async ({ page }) => {
+  const json = {
+    version: 'large',
+    full: true,
+    businesses: Array.from({ length: 2000 }, () => aBusiness()),
+    removed: [],
+  };
+  await page.route('**/api/catalog*', (request) => request.fulfill({ json }));
+  await page.goto('/directory');
+  await text(page, /^2\.?000 profesionales/).hover();
+  await page.mouse.wheel(0, 50_000);
+  await expect(text(page, 'Abierto ahora')).not.toBeInViewport();
+  const cardInView = () =>
+    page.evaluate(() => [400, 440].map((y) => document.elementFromPoint(150, y).closest('button')?.textContent).join());
+  await expect.poll(cardInView).toMatch(/Taller/);
+  const before = await cardInView();
+
+  await button(page, 'SOS: emergencia').click();
+  await button(page, 'Cerrar').click();
+  await expect.poll(cardInView).toBe(before);
+  expect(await page.getByLabel(/^Llamar a /).count()).toBeLessThan(40);
 });
