@@ -2,7 +2,7 @@ import { zonesOf } from '@delta/shared/rules/directory';
 import Clock from 'lucide-react-native/icons/clock';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Sailboat from 'lucide-react-native/icons/sailboat';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useBusinesses } from '../../hooks/useBusinesses';
@@ -21,7 +21,7 @@ interface Props {
   onChange(filters: DirectoryFilters): void;
 }
 
-export function FilterChips({ filters, onChange }: Props): ReactElement {
+export const FilterChips = memo(function FilterChips({ filters, onChange }: Props): ReactElement {
   const { t } = useTranslation();
   const [choosingZone, setChoosingZone] = useState(false);
   function chooseZone(zone: string | undefined): void {
@@ -56,7 +56,7 @@ export function FilterChips({ filters, onChange }: Props): ReactElement {
       )}
     </>
   );
-}
+});
 
 function ZoneChoice({ zone, onChoose }: { zone?: string; onChoose(zone?: string): void }): ReactElement {
   const { t } = useTranslation();

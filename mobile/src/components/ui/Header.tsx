@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import type { PropsWithChildren, ReactElement } from 'react';
+import { memo, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -15,7 +15,12 @@ interface Props {
   hasBack: boolean;
 }
 
-export function Header({ title, subtitle, hasBack, children }: PropsWithChildren<Props>): ReactElement {
+export const Header = memo(function Header({
+  title,
+  subtitle,
+  hasBack,
+  children,
+}: PropsWithChildren<Props>): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const goBack = useGoBack();
@@ -39,4 +44,4 @@ export function Header({ title, subtitle, hasBack, children }: PropsWithChildren
       {children}
     </View>
   );
-}
+});
