@@ -8,6 +8,7 @@ import { useWhereabouts } from '../../hooks/useWhereabouts';
 import { refreshEmergencyContacts } from '../../services/emergency.service';
 import { stopSpeaking } from '../../services/speech.service';
 import { emergencyContacts } from '../../store/emergency.store';
+import { BelowTheFold } from '../ui/BelowTheFold';
 import { IconButton } from '../ui/Button';
 import { ScrollArea } from '../ui/ScrollArea';
 import { Text } from '../ui/Text';
@@ -74,11 +75,13 @@ function AroundPosition({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
-/** Whatever data crashed another screen may crash a part of this one. The rest stays. */
+/** The numbers neither wait for a part nor crash with it, as it may on whatever data crashed another screen. */
 function Part({ children }: PropsWithChildren): ReactElement {
   return (
     <ErrorBoundary fallback={null}>
-      <View className="pt-3">{children}</View>
+      <BelowTheFold>
+        <View className="pt-3">{children}</View>
+      </BelowTheFold>
     </ErrorBoundary>
   );
 }
