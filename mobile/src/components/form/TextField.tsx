@@ -8,7 +8,10 @@ import { useFormat } from '../../hooks/useFormat';
 import type { Format } from '../../i18n/format';
 import { classes } from '../../theme/classes';
 import { useTheme } from '../../theme/useTheme';
+import { useTextScale } from '../ui/textScale';
 import { FieldFrame, INPUT_CLASSES, useFormField, type FrameProps } from './FieldFrame';
+
+const MULTILINE_HEIGHT = 112;
 
 interface Kind {
   input: TextInputProps;
@@ -51,6 +54,7 @@ export function TextBox({ label, hint, error, className, kind = 'text', currency
   const { t } = useTranslation();
   const format = useFormat();
   const { colors } = useTheme();
+  const textScale = useTextScale();
   const { input: keypad, reading }: Kind = KINDS[kind];
   const echoed = useEcho(input);
   const understood = input.value && reading?.(input.value, format, currency);
@@ -64,7 +68,8 @@ export function TextBox({ label, hint, error, className, kind = 'text', currency
         aria-invalid={Boolean(error)}
         placeholderTextColor={colors.muted}
         textAlignVertical={input.multiline ? 'top' : 'center'}
-        className={classes(INPUT_CLASSES, 'w-full', input.multiline && 'min-h-28', error && 'border-2 border-danger')}
+        className={classes(INPUT_CLASSES, 'w-full', error && 'border-2 border-danger')}
+        style={input.multiline && { minHeight: MULTILINE_HEIGHT * textScale }}
         {...keypad}
         {...input}
         {...echoed}

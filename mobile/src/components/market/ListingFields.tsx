@@ -16,11 +16,16 @@ import { Text } from '../ui/Text';
 import { useIsCramped } from '../ui/textRoom';
 import { PriceField } from './PriceField';
 
+function useHalfLine(): string {
+  return useIsCramped() ? 'w-full' : 'min-w-32 flex-1';
+}
+
 /** What a listing needs comes first; what only helps it, last. */
 export function ListingFields({ businesses }: { businesses: readonly ManagedBusiness[] }): ReactElement {
   const { t } = useTranslation();
   const { values, setValues } = useFormikContext<ListingValues>();
   const { kind } = values;
+  const half = useHalfLine();
   const chooseKind = (chosen: ListingKind): void =>
     void setValues({ ...values, kind: chosen, currency: values.price ? values.currency : USUAL_CURRENCY[chosen] });
   return (
@@ -34,7 +39,7 @@ export function ListingFields({ businesses }: { businesses: readonly ManagedBusi
       <PhotosField name="photoUrls" label={t('listingField.photos')} max={MAX_LISTING_PHOTOS} />
       <TextField name="title" label={t('listingField.title')} placeholder={t(`listingEditor.titleExample.${kind}`)} />
       <View className="flex-row flex-wrap gap-3">
-        <PriceField name="price" label={t('listingField.price')} className="min-w-32 flex-1" />
+        <PriceField name="price" label={t('listingField.price')} className={half} />
         <ChoiceField
           name="currency"
           label={t('listingField.currency')}
@@ -81,7 +86,7 @@ function ContactFields({ businesses }: { businesses: readonly ManagedBusiness[] 
 function BoatFields(): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const half = useIsCramped() ? 'w-full' : 'min-w-32 flex-1';
+  const half = useHalfLine();
   const given = useFormikContext<ListingValues>().initialValues.boatType;
   const types = [...new Set([...BOAT_TYPES, given, ''])];
   return (

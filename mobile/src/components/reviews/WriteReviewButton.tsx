@@ -12,6 +12,7 @@ export function WriteReviewButton({ businessId }: { businessId: string }): React
   return (
     <Button
       tone="tinted"
+      capped
       icon={Pencil}
       label={t(hasReviewed ? 'reviews.edit' : 'reviews.write')}
       onPress={() => navigation.navigate('ReviewForm', { businessId })}

@@ -37,7 +37,7 @@ export function RowCard({ onPress, trailing, footer, ...content }: PropsWithChil
     <Card accent={content.accent} className="gap-0 p-0">
       <View className="flex-row items-center">
         <Body {...(onPress && { onPress: () => onPress() })} className="flex-1 flex-row items-center gap-3 p-3">
-          <RowContent {...content} />
+          <RowContent {...content} besideButton={Boolean(trailing)} />
         </Body>
         {trailing ? <View className="pr-3">{trailing}</View> : null}
       </View>

@@ -6,6 +6,8 @@ import { IconSquare } from './Icon';
 import { Text } from './Text';
 import { useIsCramped } from './textRoom';
 
+const BUTTON_WIDTH = 44;
+
 export interface RowContentProps {
   icon: LucideIcon;
   accent: Accent;
@@ -14,9 +16,9 @@ export interface RowContentProps {
 }
 
 /** Goes in a row: icon square, title, and further lines as children. Large text takes the square's place. */
-export function RowContent(props: PropsWithChildren<RowContentProps>): ReactElement {
-  const { icon, accent, title, subtitle, children } = props;
-  const isCramped = useIsCramped();
+export function RowContent(props: PropsWithChildren<RowContentProps & { besideButton?: boolean }>): ReactElement {
+  const { icon, accent, title, subtitle, besideButton, children } = props;
+  const isCramped = useIsCramped(besideButton ? BUTTON_WIDTH : 0);
   return (
     <>
       {!isCramped && <IconSquare icon={icon} accent={accent} />}

@@ -9,7 +9,10 @@ export function useTextRoom(): number {
   return Math.min(useWindowDimensions().width, COLUMN_WIDTH) / useTextScale();
 }
 
-/** Whether text is so large that it needs the whole line: ornaments go, and what stood side by side is stacked. */
-export function useIsCramped(): boolean {
-  return useTextRoom() < CRAMPED_BELOW;
+/**
+ * Whether text is so large that it needs the whole line: ornaments go, and what stood side by side is stacked.
+ * `taken` is the width of whatever must stay on the line.
+ */
+export function useIsCramped(taken = 0): boolean {
+  return useTextRoom() - taken < CRAMPED_BELOW;
 }
