@@ -131,7 +131,7 @@ const es = {
     published: 'Aviso publicado',
     saved: 'Cambios guardados',
     titleExample: {
-      boat: 'Ej.: Lancha open 5,2 m con motor 90 HP',
+      boat: 'Ej.: Lancha open 5,2 m, 90 HP',
       part: 'Ej.: Hélice de aluminio 13 × 19',
       accessory: 'Ej.: Chalecos salvavidas × 4',
     },
@@ -341,7 +341,7 @@ const en: typeof es = {
     published: 'Listing posted',
     saved: 'Changes saved',
     titleExample: {
-      boat: 'E.g. 5.2 m open motorboat with a 90 HP engine',
+      boat: 'E.g. 5.2 m motorboat, 90 HP',
       part: 'E.g. Aluminium propeller 13 × 19',
       accessory: 'E.g. Life jackets × 4',
     },
