@@ -6,12 +6,10 @@ import { accountKey, bulkRows } from '../store/rows';
 import { watchAccount } from '../store/session.store';
 import { isNotFound } from './RequestError';
 
-/** A query's key is `[route name, input, 'one' | 'pages']`. */
-export type QueryShape = 'one' | 'pages';
-
 const STORED_QUERIES = 60;
 const STORE_DELAY_MS = 500;
 
+/** A query's key is `[route name, input, 'one' | 'pages']`. */
 export const queryClient = new QueryClient({
   // The request is always tried: the phone's own idea of being offline is often wrong.
   defaultOptions: { queries: { networkMode: 'always', retry: false, gcTime: Infinity, refetchOnWindowFocus: false } },
